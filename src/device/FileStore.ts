@@ -1,0 +1,26 @@
+/** Files addressed by URI. Directory URIs have no trailing slash. */
+export interface FileStore {
+  /** The existing, backup-excluded directory that holds the database and every stored file. */
+  libraryUri: string;
+  /** The app's cache directory, which the system may purge at any time. */
+  cacheUri: string;
+  getFreeBytes(): Promise<number>;
+  /** Returns null when the file does not exist. */
+  getFileSize(uri: string): Promise<number | null>;
+  /** Returns the names of the direct children, or none when the directory does not exist. */
+  listDirectory(uri: string): Promise<string[]>;
+  /** Creates missing parents too. An existing directory is not an error. */
+  createDirectory(uri: string): Promise<void>;
+  /** Streams outside JavaScript memory and replaces an existing target. */
+  copyFile(sourceUri: string, targetUri: string): Promise<void>;
+  /** Replaces an existing target. */
+  moveFile(sourceUri: string, targetUri: string): Promise<void>;
+  /** Removes a file, or a directory with its contents. A missing entry is not an error. */
+  removeEntry(uri: string): Promise<void>;
+  /** Streams outside JavaScript memory and returns lowercase hex. */
+  computeSha256(uri: string): Promise<string>;
+  /** Reads the whole file, or at most its first `maxByteCount` bytes. */
+  readBytes(uri: string, maxByteCount?: number): Promise<Uint8Array>;
+  readBase64(uri: string): Promise<string>;
+  writeBytes(uri: string, bytes: Uint8Array): Promise<void>;
+}

@@ -1,0 +1,44 @@
+import { assistant, assistantErrors } from './assistant';
+import { categories } from './categories';
+import { common } from './common';
+import { editor } from './editor';
+import { library } from './library';
+import { lock, lockErrors } from './lock';
+import { paywall, paywallErrors } from './paywall';
+import { record } from './record';
+import { recordErrors } from './recordErrors';
+import { reminders, remindersErrors } from './reminders';
+import { search } from './search';
+import { settings } from './settings';
+import { startup } from './startup';
+import { sync, syncErrors } from './sync';
+import { viewer } from './viewer';
+import { watermark, watermarkErrors } from './watermark';
+
+export const en = {
+  assistant,
+  categories,
+  common,
+  editor,
+  library,
+  lock,
+  paywall,
+  record,
+  reminders,
+  search,
+  settings,
+  startup,
+  sync,
+  viewer,
+  watermark,
+  /** One message for each `ServiceError` code. */
+  errors: {
+    ...assistantErrors,
+    ...lockErrors,
+    ...paywallErrors,
+    ...recordErrors,
+    ...remindersErrors,
+    ...syncErrors,
+    ...watermarkErrors,
+  },
+};

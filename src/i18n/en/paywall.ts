@@ -1,0 +1,3 @@
+export const paywall = {};
+
+export const paywallErrors = {};

@@ -1,0 +1,18 @@
+export const recordErrors = {
+  unexpected: 'Something went wrong. Nothing was lost. Try again.',
+  fileTooLarge: '“{{filename}}” is larger than 500 MB, the limit for one file.',
+  notEnoughSpace: 'Saving “{{filename}}” would leave less than 200 MB free. Free up some space, then try again.',
+  fileUnreadable: 'Couldn’t read “{{filename}}”. If it is in cloud storage, download it first.',
+  copyFailed: 'Couldn’t make an exact copy of “{{filename}}”. Check your free space, then try again.',
+  originalMissing: 'The file “{{filename}}” is missing from this phone.',
+  tooManyParts: 'A record holds up to 200 parts. Start another record for the rest.',
+  tooManyReminders: 'A record holds up to 100 reminders. Delete one to add another.',
+  pickerDenied: 'Sheaf doesn’t have access. Allow it in Settings, or choose a file instead.',
+  freeLimitReached: 'All 5 free records are in use. Archive one or get Full Access.',
+  recordNotFound: 'This record has been deleted.',
+  draftNotFound: 'This draft has already been saved or discarded.',
+  categoryNameTaken: 'You already have a category named “{{name}}”.',
+  imageUnreadable: 'This image is damaged or in a format that this phone can’t open.',
+  pdfUnreadable: 'This PDF is damaged and can’t be opened.',
+  pdfPasswordProtected: 'This PDF is protected by a password.',
+};

@@ -1,0 +1,3 @@
+export const watermark = {};
+
+export const watermarkErrors = {};

@@ -1,0 +1,23 @@
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+
+// Escaping is for HTML, and React Native renders text as text.
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.t;
