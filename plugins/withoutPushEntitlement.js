@@ -1,0 +1,12 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * Removes the push entitlement that expo-notifications always adds. Reminders are local notifications.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+module.exports = function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+};
