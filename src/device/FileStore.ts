@@ -1,13 +1,16 @@
-/** Files addressed by URI. Directory URIs have no trailing slash. */
+/**
+ * Files addressed by URI. Directory URIs have no trailing slash, and a name that comes from the user
+ * enters a URI through `encodeURIComponent`. Writing, copying and moving require the target's directory to exist.
+ */
 export interface FileStore {
-  /** The existing, backup-excluded directory that holds the database and every stored file. */
+  /** The backup-excluded directory that holds the database and every stored file. `openSqlite` creates it. */
   libraryUri: string;
   /** The app's cache directory, which the system may purge at any time. */
   cacheUri: string;
   getFreeBytes(): Promise<number>;
   /** Returns null when the file does not exist. */
   getFileSize(uri: string): Promise<number | null>;
-  /** Returns the names of the direct children, or none when the directory does not exist. */
+  /** Returns the decoded names of the direct children, or none when the directory does not exist. */
   listDirectory(uri: string): Promise<string[]>;
   /** Creates missing parents too. An existing directory is not an error. */
   createDirectory(uri: string): Promise<void>;

@@ -4,7 +4,7 @@ export type Rotation = 0 | 90 | 180 | 270;
 
 /** Applied in this order: `crop`, `size`, `rotation`. */
 export interface ImageTransform {
-  /** In pixels of the upright image. */
+  /** In whole pixels of the upright image, and inside it. */
   crop?: Rectangle;
   size?: Size;
   /** Clockwise degrees. */

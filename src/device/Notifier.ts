@@ -1,3 +1,4 @@
+/** 'undetermined' means that the system can still prompt. On Android that includes the state after one refusal. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface NotificationPayload {

@@ -9,7 +9,10 @@ export interface PdfRenderOptions {
 /** Page numbers start at 1. Calls must not overlap. */
 export interface PdfDocument {
   pageCount: number;
-  /** Returns the page's embedded text with its line breaks. Android buffers the whole file for each call. */
+  /**
+   * Returns the page's embedded text with its line breaks. Android buffers the whole file for each call,
+   * and returns no text for a file over 50 MB.
+   */
   extractText(page: number): Promise<string>;
   /** Writes the page's crop box as an upright JPEG on white, and returns its size in pixels. */
   renderPage(page: number, targetUri: string, options: PdfRenderOptions): Promise<Size>;
