@@ -47,6 +47,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withAndroidBackupRules',
+    './plugins/withLegacyStorageLimit',
     // Mods run in reverse order, so this must precede expo-notifications.
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],

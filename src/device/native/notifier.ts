@@ -10,7 +10,7 @@ const CHANNEL_ID = 'reminders';
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('reminders.notificationChannel'),
+    name: t('device.notificationChannel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
