@@ -1,1 +1,26 @@
-export const common = {};
+export const common = {
+  add: 'Add',
+  archived: 'Archived',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  openSettings: 'Open Settings',
+  retry: 'Retry',
+  save: 'Save',
+  partCount_one: '{{count}} part',
+  partCount_other: '{{count}} parts',
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
+  partKinds: { image: 'Photo', pdf: 'PDF', audio: 'Audio', video: 'Video', text: 'Text', file: 'File' },
+  tabs: { index: 'Library', search: 'Search', reminders: 'Reminders', assistant: 'Assistant', settings: 'Settings' },
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};

@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+const SHORT_WINDOW_HEIGHT = 700;
+const ILLUSTRATION_SIZES = { regular: 208, short: 120 };
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  hasHighlight?: boolean;
+}
+
+/** Fills the free space, and scrolls when it does not fit. `children` follow the message at full width. */
+export function EmptyState({ icon, title, message, hasHighlight, children }: EmptyStateProps): ReactElement {
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.content, isShort && styles.shortContent]}
+    >
+      <View style={styles.illustration}>
+        <Illustration
+          icon={icon}
+          hasHighlight={hasHighlight}
+          size={ILLUSTRATION_SIZES[isShort ? 'short' : 'regular']}
+        />
+      </View>
+      <View style={styles.texts}>
+        <Text role="heading" variant={isShort ? 'headlineSmall' : 'headlineMedium'} isCentered>
+          {title}
+        </Text>
+        <Text variant="bodyLarge" color="onSurfaceVariant" isCentered>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
+  shortContent: { gap: spacing.lg },
+  illustration: { alignItems: 'center' },
+  texts: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+});

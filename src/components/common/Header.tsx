@@ -1,0 +1,87 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '@/i18n';
+import { sizes, spacing } from '@/theme';
+import { goBack } from '@/utils/goBack';
+
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+/** Headings are large already, and at 200% they would push the actions off a small screen. */
+const MAX_TITLE_SCALE = 1.4;
+
+/** The header of a tab's root screen. `children` are its actions. */
+export function RootHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <View style={[styles.header, styles.root]}>
+      <Text role="heading" variant="headlineLarge" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.rootTitle}>
+        {title}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+interface StackHeaderProps extends PropsWithChildren {
+  title?: string;
+  subtitle?: string;
+  navigationIcon?: 'back' | 'close' | 'none';
+  onNavigate?(): void;
+}
+
+/** The header of a pushed screen. `children` are its actions. */
+export function StackHeader({
+  title,
+  subtitle,
+  navigationIcon = 'back',
+  onNavigate = goBack,
+  children,
+}: StackHeaderProps): ReactElement {
+  return (
+    <View style={[styles.header, styles.stack, navigationIcon === 'none' && styles.inset]}>
+      {navigationIcon !== 'none' && (
+        <IconButton
+          icon={navigationIcon === 'back' ? ArrowLeft : X}
+          label={t(`common.${navigationIcon}`)}
+          onPress={onNavigate}
+        />
+      )}
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant={subtitle ? 'titleMedium' : 'titleLarge'}
+            numberOfLines={subtitle ? 1 : 2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} ellipsizeMode="middle">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.appBarHeight, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  root: {
+    flexWrap: 'wrap',
+    paddingLeft: spacing.lg + spacing.xs,
+    paddingVertical: spacing.sm,
+    minHeight: sizes.appBarHeight + spacing.sm,
+  },
+  rootTitle: { flexGrow: 1 },
+  stack: { gap: spacing.xs, paddingLeft: spacing.xs },
+  inset: { paddingLeft: spacing.lg + spacing.xs },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});
