@@ -1,0 +1,12 @@
+type Cleanup = () => Promise<unknown> | void;
+
+const cleanups: Cleanup[] = [];
+
+/** Runs `cleanup` after the current test, in reverse order of registration. */
+export function registerCleanup(cleanup: Cleanup): void {
+  cleanups.push(cleanup);
+}
+
+export async function runCleanups(): Promise<void> {
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+}
