@@ -1,0 +1,35 @@
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+import { fileStore, prepareLibraryDirectory } from '@/device/native/fileStore';
+
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+jest.mock('react-native-blob-util', () => ({ fs: { hash: jest.fn() }, ios: { excludeFromBackupKey: jest.fn() } }));
+jest.mock('expo-file-system', () => ({
+  Paths: { document: { uri: 'file:///My%20App/Documents/' }, cache: { uri: 'file:///My%20App/Caches/' } },
+  Directory: jest.fn((parent: { uri: string }, name: string) => ({ uri: `${parent.uri}${name}/`, create: jest.fn() })),
+}));
+
+it('reports directory URIs without a trailing slash', () => {
+  expect(fileStore).toMatchObject({
+    libraryUri: 'file:///My%20App/Documents/library',
+    cacheUri: 'file:///My%20App/Caches',
+  });
+});
+
+it.each([
+  ['file:///cache/Tax%20100%25%20M%C3%A4rz.pdf', '/cache/Tax 100% März.pdf'],
+  ['content://documents/document/primary%3ATax.pdf', 'content://documents/document/primary%3ATax.pdf'],
+])('hashes %s through the path %s', async (uri, expectedPath) => {
+  await fileStore.computeSha256(uri);
+
+  expect(BlobUtil.fs.hash).toHaveBeenLastCalledWith(expectedPath, 'sha256');
+});
+
+it('excludes the library from iOS backups by its encoded path', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await prepareLibraryDirectory();
+
+  expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenCalledWith('/My%20App/Documents/library');
+});
