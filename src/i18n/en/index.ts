@@ -1,9 +1,11 @@
 import { assistant, assistantErrors } from './assistant';
 import { categories } from './categories';
 import { common } from './common';
+import { device } from './device';
 import { editor } from './editor';
 import { library } from './library';
 import { lock, lockErrors } from './lock';
+import { partNames } from './partNames';
 import { paywall, paywallErrors } from './paywall';
 import { record } from './record';
 import { recordErrors } from './recordErrors';
@@ -19,9 +21,11 @@ export const en = {
   assistant,
   categories,
   common,
+  device,
   editor,
   library,
   lock,
+  partNames,
   paywall,
   record,
   reminders,

@@ -1,5 +1,6 @@
 export const recordErrors = {
   unexpected: 'Something went wrong. Nothing was lost. Try again.',
+  libraryTooNew: 'A newer version of Sheaf saved this library. Update the app to open it. Nothing has been deleted.',
   fileTooLarge: '“{{filename}}” is larger than 500 MB, the limit for one file.',
   notEnoughSpace: 'Saving “{{filename}}” would leave less than 200 MB free. Free up some space, then try again.',
   fileUnreadable: 'Couldn’t read “{{filename}}”. If it is in cloud storage, download it first.',
@@ -9,6 +10,11 @@ export const recordErrors = {
   tooManyReminders: 'A record holds up to 100 reminders. Delete one to add another.',
   pickerDenied: 'Sheaf doesn’t have access. Allow it in Settings, or choose a file instead.',
   freeLimitReached: 'All 5 free records are in use. Archive one or get Full Access.',
+  titleRequired: 'Enter a title.',
+  titleTooLong: 'Use up to 120 characters.',
+  noteTooLong: 'A note holds up to 20,000 characters. Add longer text as a part.',
+  categoryNameRequired: 'Enter a name.',
+  categoryNameTooLong: 'Use up to 40 characters.',
   recordNotFound: 'This record has been deleted.',
   draftNotFound: 'This draft has already been saved or discarded.',
   categoryNameTaken: 'You already have a category named “{{name}}”.',
