@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SharedCopies(_props: { recordId: string }): ReactNode {
+  return null;
+}
