@@ -21,12 +21,15 @@ export const authenticator: Authenticator = {
     return mayLackPasscode && !(await hasPasscode()) ? 'noPasscode' : 'failed';
   },
 
-  setAppSwitcherProtection(isEnabled) {
+  async setAppSwitcherProtection(isEnabled) {
     if (Platform.OS === 'android') {
-      return isEnabled ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+      // The library ignores a repeated request, although a recreated activity has lost FLAG_SECURE.
+      await ScreenCapture.allowScreenCaptureAsync();
+      if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
+    } else if (isEnabled) {
+      await ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+    } else {
+      await ScreenCapture.disableAppSwitcherProtectionAsync();
     }
-    return isEnabled
-      ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : ScreenCapture.disableAppSwitcherProtectionAsync();
   },
 };

@@ -29,6 +29,11 @@ function runRasterizer<Result>(uri: string, operation: () => Promise<Result>): P
   });
 }
 
+export async function countPdfPages(uri: string): Promise<number> {
+  const { pageCount } = await runRasterizer(uri, () => PdfPageImage.open(uri));
+  return pageCount;
+}
+
 function renderPage(uri: string, page: number, targetUri: string, options: PdfRenderOptions): Promise<Size> {
   return runRasterizer(uri, async () => {
     const image = await PdfPageImage.generate(uri, page - 1, options.dpi / POINTS_PER_INCH, {
@@ -50,7 +55,7 @@ export const pdfReader: PdfReader = {
     const isExtractable = await canUseExtractor(uri);
     if (isExtractable && (await isPasswordProtected(uri))) return 'passwordProtected';
 
-    const { pageCount } = await runRasterizer(uri, () => PdfPageImage.open(uri));
+    const pageCount = await countPdfPages(uri);
     if (pageCount === 0) throw new Error('The PDF has a pageCount of 0.');
     return {
       pageCount,
