@@ -1,0 +1,66 @@
+import type { Rectangle } from '@/utils/geometry';
+
+import type { PartSummary, RecordSummary } from '../records/types';
+
+/** `text.slice(start, end)`. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** One line of source text, with an ellipsis where it was cut. */
+export interface Excerpt {
+  text: string;
+  /** The matches in `text`, in order and without overlap. */
+  ranges: TextRange[];
+}
+
+export type SearchField = 'title' | 'note' | 'filename' | 'text';
+
+export interface HitPart extends PartSummary {
+  filename: string;
+  /** The part's index in its record. */
+  position: number;
+}
+
+/** A record that contains every query word, with the location that matches best. */
+export interface SearchHit {
+  record: RecordSummary;
+  field: SearchField;
+  /** Null for a title or note hit. */
+  part: HitPart | null;
+  /** Starts at 1. Null unless `field` is `text`. */
+  page: number | null;
+  excerpt: Excerpt;
+  isCloseMatch: boolean;
+}
+
+/** The last record of a result page. */
+export interface SearchCursor {
+  tierIndex: number;
+  sortKey: number;
+}
+
+export interface SearchPage {
+  hits: SearchHit[];
+  nextCursor: SearchCursor | null;
+}
+
+export interface SearchOptions {
+  /** The maximum number of hits. */
+  pageSize?: number;
+  /** The approximate length of each excerpt, in characters. */
+  excerptLength?: number;
+}
+
+export interface PageMatch extends TextRange {
+  /** One for each recognized word, in fractions of the page. Empty for embedded and plain text. */
+  rectangles: Rectangle[];
+}
+
+export interface MatchingPage {
+  page: number;
+  /** Ranges of the page's text, in order and without overlap. */
+  matches: PageMatch[];
+  excerpt: Excerpt;
+}
