@@ -13,6 +13,12 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
+jest.mock('zustand/vanilla', () => ({
+  createStore: jest
+    .requireActual('./support/resetStores')
+    .trackStores(jest.requireActual('zustand/vanilla').createStore),
+}));
+
 // FlashList 2.0.2's own jestSetup.js replaces the list with an export that no longer exists.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -26,7 +26,7 @@ import { createSharpDecoder } from './node/createSharpDecoder';
 import { createTesseractWorker } from './node/createTesseractWorker';
 import { openNodeSqlite } from './node/openNodeSqlite';
 
-export const DATABASE_FILENAME = 'sheaf.db';
+const DATABASE_FILENAME = 'library.db';
 
 export interface NodeAdapterOptions {
   /** Holds `library/` and `cache/`, and outlives `dispose`. The default is a new temporary directory. */
