@@ -1,6 +1,13 @@
+import { replaceIndexJob, updateIndexState } from '@/db/repositories/indexJobRepository';
 import type { SqlExecutor } from '@/device/SqliteConnection';
 
-import type { PartFile } from '../records/types';
+import type { PartFile, PartKind } from '../records/types';
 
-/** Queues a newly stored part, inside the transaction that stores it. */
-export async function enqueuePart(_sql: SqlExecutor, _part: PartFile): Promise<void> {}
+const INDEXED_KINDS: PartKind[] = ['image', 'pdf', 'text'];
+
+/** Queues a stored part, inside the caller's transaction. */
+export async function enqueuePart(sql: SqlExecutor, part: PartFile): Promise<void> {
+  if (!INDEXED_KINDS.includes(part.kind)) return;
+  await replaceIndexJob(sql, part.id);
+  await updateIndexState(sql, part.id, 'pending');
+}
