@@ -34,6 +34,8 @@ interface BottomSheetProps extends PropsWithChildren {
   /** Without one, the screen behind stays undimmed. A tap on it still closes the sheet. */
   hasBackdrop?: boolean;
   dismissLabel?: string;
+  /** Set it when `children` is a virtualized list, which scrolls and applies the gutters itself. */
+  hasOwnScrollView?: boolean;
 }
 
 /** Rendered in a `Portal` because the app lock could not cover a native `Modal`. */
@@ -53,6 +55,7 @@ function SheetContent({
   onDismiss,
   hasBackdrop = true,
   dismissLabel = t('common.close'),
+  hasOwnScrollView,
   children,
 }: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
   const { colors } = useAppTheme();
@@ -69,7 +72,8 @@ function SheetContent({
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
       if (event.translationY > DISMISS_DISTANCE) onDismiss();
-      else dragOffset.set(withTiming(0, { duration: durationsMs.short }));
+      // Also after `onDismiss`, which may ask a question and leave the sheet open.
+      dragOffset.set(withTiming(0, { duration: durationsMs.short }));
     });
 
   return (
@@ -102,12 +106,16 @@ function SheetContent({
                 </View>
               </View>
             </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-            >
-              {children}
-            </ScrollView>
+            {hasOwnScrollView ? (
+              <View style={[styles.shrink, { paddingBottom: insets.bottom }]}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+              >
+                {children}
+              </ScrollView>
+            )}
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>

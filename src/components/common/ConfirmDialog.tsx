@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
@@ -18,8 +18,19 @@ export interface ConfirmDialogProps {
   isDestructive?: boolean;
   /** Shows a spinner on the confirm button and blocks cancelling. */
   isBusy?: boolean;
+  /** A third choice, which stacks the buttons. */
+  alternative?: { label: string; onPress(): void };
   onConfirm(): void;
   onCancel(): void;
+}
+
+export function getDiscardDialogText(): Pick<ConfirmDialogProps, 'title' | 'message' | 'confirmLabel' | 'cancelLabel'> {
+  return {
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+  };
 }
 
 /** Mounts its `Portal` only while visible, so that it stacks above a sheet that opened earlier. */
@@ -31,6 +42,7 @@ export function ConfirmDialog({
   cancelLabel = t('common.cancel'),
   isDestructive,
   isBusy = false,
+  alternative,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
@@ -47,8 +59,9 @@ export function ConfirmDialog({
             {message}
           </Text>
         </ScrollView>
-        <Dialog.Actions style={styles.actions}>
+        <View style={[styles.actions, alternative && styles.stacked]}>
           <Button variant="text" label={cancelLabel} disabled={isBusy} onPress={onCancel} />
+          {alternative && <Button variant="text" {...alternative} />}
           <Button
             variant="text"
             label={confirmLabel}
@@ -56,7 +69,7 @@ export function ConfirmDialog({
             loading={isBusy}
             onPress={onConfirm}
           />
-        </Dialog.Actions>
+        </View>
       </Dialog>
     </Portal>
   );
@@ -65,5 +78,13 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: { maxHeight: '90%' },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
-  actions: { flexGrow: 0, flexWrap: 'wrap', paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
 });

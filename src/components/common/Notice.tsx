@@ -14,10 +14,14 @@ import { Text } from './Text';
 import { TONE_ROLES, type Tone } from './tones';
 import { Touchable } from './Touchable';
 
+const NOTICE_ICON_SIZE = 20;
+
 interface NoticeProps {
   tone: Tone;
   title: string;
   message?: string;
+  /** Truncates `message` after this many lines. */
+  messageLineCount?: number;
   icon?: LucideIcon;
   /** Makes the whole notice a button with a chevron. Use either this or `actions`. */
   onPress?(): void;
@@ -25,7 +29,15 @@ interface NoticeProps {
 }
 
 /** An inline message. An error is also announced to screen readers. */
-export function Notice({ tone, title, message, icon, onPress, actions = [] }: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  title,
+  message,
+  messageLineCount,
+  icon,
+  onPress,
+  actions = [],
+}: NoticeProps): ReactElement {
   const { colors } = useAppTheme();
   const { container, content } = TONE_ROLES[tone];
   useAnnouncement(tone === 'error' ? [title, message].filter(Boolean).join('. ') : null);
@@ -38,7 +50,11 @@ export function Notice({ tone, title, message, icon, onPress, actions = [] }: No
         <Text variant="labelLarge" color={content}>
           {title}
         </Text>
-        {message !== undefined && <Text color={content}>{message}</Text>}
+        {message !== undefined && (
+          <Text color={content} numberOfLines={messageLineCount}>
+            {message}
+          </Text>
+        )}
       </View>
       {onPress && <Icon icon={ChevronRight} color={content} />}
     </View>
@@ -64,8 +80,6 @@ export function Notice({ tone, title, message, icon, onPress, actions = [] }: No
     </View>
   );
 }
-
-const NOTICE_ICON_SIZE = 20;
 
 const styles = StyleSheet.create({
   notice: { minHeight: sizes.minTouchTarget, justifyContent: 'center', borderRadius: radii.thumbnail },

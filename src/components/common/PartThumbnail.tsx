@@ -10,25 +10,23 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { PartKind, PartSummary, Thumbnail } from '@/services/records/types';
 import { brandColors, radii, shadows, sizes, spacing, useCategoryColors } from '@/theme';
 import { scaleSize, type Size } from '@/utils/geometry';
 
-export const PART_KIND_ICONS = {
+export const PART_KIND_ICONS: Record<PartKind, LucideIcon> = {
   image: ImageIcon,
   pdf: FileText,
   audio: AudioLines,
   video: Video,
   text: Type,
   file: File,
-} satisfies Record<string, LucideIcon>;
+};
 
-export interface ThumbnailPart {
-  kind: keyof typeof PART_KIND_ICONS;
-  thumbnail: (Size & { uri: string }) | null;
-}
+export type ThumbnailPart = Pick<PartSummary, 'kind' | 'thumbnail'>;
 
 interface PageImageProps {
-  thumbnail: Size & { uri: string };
+  thumbnail: Thumbnail;
   bounds: Size;
   style?: StyleProp<ViewStyle>;
 }

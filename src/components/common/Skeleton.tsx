@@ -1,26 +1,18 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useHasLoadingDelayElapsed } from '@/hooks/common/useHasLoadingDelayElapsed';
 import { t } from '@/i18n';
 import { radii, spacing, useAppTheme } from '@/theme';
 
 import { Card } from './Card';
-
-/** Most reads finish sooner, and a skeleton would only flicker. */
-const SKELETON_DELAY_MS = 200;
 
 /** Shows its skeletons once loading has taken 200 ms. */
 export function SkeletonGroup({
   style,
   children,
 }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>): ReactElement | null {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!isVisible) return null;
+  if (!useHasLoadingDelayElapsed()) return null;
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.group, style]}>
       {children}

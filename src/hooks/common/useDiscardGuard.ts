@@ -3,11 +3,12 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { ConfirmDialogProps } from '@/components/common';
-import { t } from '@/i18n';
+import { getDiscardDialogText, type ConfirmDialogProps } from '@/components/common/ConfirmDialog';
 
 interface DiscardGuard {
   dialogProps: ConfirmDialogProps;
+  /** Completes the navigation that the dialog holds back, without calling `onDiscard`. */
+  resumeNavigation(): void;
   /** Runs `navigate` with the guard switched off, for use after a save. */
   leaveWithoutAsking(navigate: () => void): void;
 }
@@ -32,21 +33,22 @@ export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): Disca
     navigate();
   }, []);
 
+  function resumeNavigation(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
   return {
     leaveWithoutAsking,
+    resumeNavigation,
     dialogProps: {
       isVisible: blockedAction !== null,
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
+      ...getDiscardDialogText(),
       isDestructive: true,
       onCancel: () => setBlockedAction(null),
       onConfirm: () => {
-        if (!blockedAction) return;
-        setBlockedAction(null);
         onDiscard?.();
-        navigation.dispatch(blockedAction);
+        resumeNavigation();
       },
     },
   };

@@ -1,1 +1,31 @@
-export const categories = {};
+export const categories = {
+  title: 'Categories',
+  create: 'New category',
+  edit: 'Edit category',
+  name: 'Name',
+  color: 'Color',
+  colors: {
+    teal: 'Teal',
+    blue: 'Blue',
+    sand: 'Sand',
+    violet: 'Violet',
+    rose: 'Rose',
+    green: 'Green',
+    clay: 'Clay',
+    slate: 'Slate',
+  },
+  submitNew: 'Create category',
+  submitEdit: 'Save category',
+  loadFailed: 'Couldn’t load your categories',
+  empty: {
+    title: 'No categories yet',
+    message: 'Group records by what they are about, such as Identity, Home or Vehicle.',
+  },
+  footnote: 'Deleting a category keeps its records.',
+  deleteLabel: 'Delete {{name}}',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage_zero: 'No record uses this category.',
+  deleteMessage_one: 'Its record stays in your library, without a category.',
+  deleteMessage_other: 'Its {{count, number}} records stay in your library, without a category.',
+  deleted: 'Category deleted',
+};

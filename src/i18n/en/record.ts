@@ -1,1 +1,36 @@
-export const record = {};
+export const record = {
+  added: 'Added {{date}}',
+  archive: 'Archive',
+  unarchive: 'Unarchive',
+  archivedToast: 'Record archived',
+  unarchivedToast: 'Record is back in your library',
+  deleteTitle: 'Delete this record?',
+  deleteMessage: 'Its files, text and reminders are removed for good. This can’t be undone.',
+  deletedToast: 'Record deleted',
+  loadFailed: 'Couldn’t open this record',
+  notFound: {
+    title: 'Record not found',
+    message: 'It has been deleted, here or on another phone.',
+    action: 'Go to Library',
+  },
+  conflict: {
+    title: 'Conflict copy',
+    message: 'This record was changed on two phones at once. This is the other version. Keep it or delete it.',
+    keep: 'Keep this copy',
+  },
+  partLabel: 'Part {{position}} of {{count}}, {{filename}}',
+  noText: 'No text found',
+  missing: 'Missing',
+  missingTitle: 'The original is missing from this phone',
+  failedTitle: 'Couldn’t read the text',
+  retryLabel: 'Retry {{filename}}',
+  moreFiles: '{{filenames}} and {{count}} more',
+  shareOriginal: 'Share original',
+  watermarkedCopy: 'Watermarked copy',
+  share: {
+    warning: 'This sends the unmarked file, exactly as you saved it.',
+    choose: 'Choose a part to share',
+    partLabel: 'Share {{filename}}',
+    failed: 'Couldn’t share this file',
+  },
+};
