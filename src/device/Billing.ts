@@ -3,9 +3,9 @@ export type ProductId = 'monthly' | 'annual' | 'lifetime';
 export interface Product {
   id: ProductId;
   localizedPrice: string;
-  /** In major units of `currencyCode`, for comparing plans. */
+  /** In major units of `currency`, for comparing plans. */
   price: number;
-  currencyCode: string;
+  currency: string;
 }
 
 export const ENTITLEMENT_SOURCES = ['monthly', 'annual', 'lifetime', 'family', 'none'] as const;

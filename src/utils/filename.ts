@@ -14,7 +14,7 @@ export function shortenFilename(filename: string): string {
   return stem.slice(0, read) + extension;
 }
 
-/** Returns the URI of a file in `directoryUri` whose name is as close to `filename` as any receiver allows. */
+/** Returns the URI of a file in `directoryUri` whose name is `filename` with unsafe characters replaced. */
 export function createNamedFileUri(directoryUri: string, filename: string): string {
   const safeName = sanitizeFilename(shortenFilename(filename), { replacement: '_' }).replace(/^\.+/, '_');
   return `${directoryUri}/${encodeURIComponent(safeName || '_')}`;
