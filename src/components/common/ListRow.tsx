@@ -20,6 +20,8 @@ interface ListRowProps extends PropsWithChildren {
   onPress?(): void;
   hasChevron?: boolean;
   titleColor?: ColorRole;
+  /** Keeps the title on one line and shortens it in the middle, so that a filename shows its extension. */
+  isTitleFilename?: boolean;
   /** Drops the horizontal padding, for a container that has its own. */
   isFlush?: boolean;
   accessibilityLabel?: string;
@@ -35,6 +37,7 @@ export function ListRow({
   onPress,
   hasChevron,
   titleColor,
+  isTitleFilename,
   isFlush,
   accessibilityLabel,
   children,
@@ -45,7 +48,11 @@ export function ListRow({
       {icon && <Icon icon={icon} color={titleColor ?? 'primary'} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="titleSmall" color={titleColor}>
+        <Text
+          variant="titleSmall"
+          color={titleColor}
+          {...(isTitleFilename && { numberOfLines: 1, ellipsizeMode: 'middle' })}
+        >
           {title}
         </Text>
         {subtitle !== undefined && <Text color="onSurfaceVariant">{subtitle}</Text>}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 
+import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { durationsMs, radii, shadows, sizes, spacing, useAppTheme } from '@/theme';
 
 import { Icon } from './Icon';
@@ -23,6 +24,10 @@ export function useIsToastVisible(): boolean {
 export function showToast(message: string, type: ToastType = 'success'): void {
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
 }
 
 function ToastContent({ type, message }: { type: ToastType; message?: string }): ReactElement {

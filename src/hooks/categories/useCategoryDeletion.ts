@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { showToast, type ConfirmDialogProps } from '@/components/common';
+import { showErrorToast, showToast, type ConfirmDialogProps } from '@/components/common';
 import type { CategoryWithCount } from '@/db/repositories/categoryRepository';
 import { useServices } from '@/hooks/common/useServices';
 import { t } from '@/i18n';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
 
 interface CategoryDeletion {
   /** Null while no deletion awaits confirmation. */
@@ -19,7 +18,7 @@ export function useCategoryDeletion(): CategoryDeletion {
   const deletion = useMutation({
     mutationFn: (id: string) => categories.deleteCategory(id),
     onSuccess: () => showToast(t('categories.deleted')),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
     onSettled: () => setCategory(null),
   });
 

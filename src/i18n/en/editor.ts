@@ -5,7 +5,6 @@ export const editor = {
   note: 'Note (optional)',
   category: { label: 'Category (optional)', sheetTitle: 'Category', none: 'No category' },
   openFailed: 'Couldn’t open this record',
-  resumed: 'This is the draft you left unsaved.',
   finishLater: 'Finish later',
   partsHeading: 'Parts · {{count}}',
   dragHint: 'Drag to reorder',
@@ -13,6 +12,7 @@ export const editor = {
   sources: { camera: 'Camera', photos: 'Photos', files: 'Files', text: 'Text' },
   footnote: 'Originals are kept exactly as they are.',
   part: {
+    position: 'Part {{position}} of {{count}}',
     moveUp: 'Move up',
     moveDown: 'Move down',
     editText: 'Edit text',

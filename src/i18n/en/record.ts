@@ -19,6 +19,8 @@ export const record = {
     keep: 'Keep this copy',
   },
   partLabel: 'Part {{position}} of {{count}}, {{filename}}',
+  expandNote: 'Show the whole note',
+  collapseNote: 'Show less',
   noText: 'No text found',
   missing: 'Missing',
   missingTitle: 'The original is missing from this phone',
