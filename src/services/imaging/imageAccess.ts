@@ -14,6 +14,8 @@ const OPAQUE_MIMES = ['image/jpeg', 'image/heif'];
 export interface OpenImage extends Size {
   /** Writes a JPEG without metadata, with transparent pixels on white. `quality` is from 0 to 1. */
   writeJpeg(targetUri: string, output: ImageTransform & { quality: number }): Promise<Size>;
+  /** Writes a lossless file without metadata. It keeps transparency. */
+  writePng(targetUri: string, transform: ImageTransform): Promise<Size>;
 }
 
 export interface ImageAccess {
@@ -63,8 +65,11 @@ export function createImageAccess({ drawing, files, imageDecoder }: ServiceAdapt
       return size;
     };
 
+    const writePng: OpenImage['writePng'] = (targetUri, transform) =>
+      image.writeFile(targetUri, { ...transform, format: 'png', quality: 1 });
+
     try {
-      return await work({ width: image.width, height: image.height, writeJpeg });
+      return await work({ width: image.width, height: image.height, writeJpeg, writePng });
     } finally {
       image.release();
     }

@@ -4,11 +4,13 @@ import type { FileStore } from '@/device/FileStore';
 import { removeUnstorableCharacters } from '@/utils/text';
 
 export const MAX_TEXT_BYTES = 1024 * 1024;
+/** Up to 10,000 characters, ending at the end of the text, else at a line break, else at a space, else anywhere. */
+const PAGE_PATTERN = /[^]{1,10000}$|[^]{1,10000}\n|[^]{1,10000} |[^]{1,10000}/gu;
 
 export interface PlainText {
-  /** Lines are separated by `\n`. */
-  text: string;
-  /** Why `text` is not the file's whole content. */
+  /** Sections short enough to index and to lay out. Lines are separated by `\n`. */
+  pages: string[];
+  /** Why `pages` are not the file's whole content. */
   errorCode: 'textTooLong' | 'textEncodingUnsupported' | null;
 }
 
@@ -17,6 +19,7 @@ export async function readPlainText(files: FileStore, uri: string): Promise<Plai
   const bytes = await files.readBytes(uri, MAX_TEXT_BYTES + 1);
   const decodedText = legacyHookDecode(bytes.subarray(0, MAX_TEXT_BYTES));
   const text = removeUnstorableCharacters(decodedText).replace(/\r\n?/g, '\n').trimEnd();
-  if (bytes.length > MAX_TEXT_BYTES) return { text, errorCode: 'textTooLong' };
-  return { text, errorCode: /[\0\uFFFD]/.test(decodedText) ? 'textEncodingUnsupported' : null };
+  const pages = (text.match(PAGE_PATTERN) ?? []).map((page) => page.replace(/\n$/, ''));
+  if (bytes.length > MAX_TEXT_BYTES) return { pages, errorCode: 'textTooLong' };
+  return { pages, errorCode: /[\0\uFFFD]/.test(decodedText) ? 'textEncodingUnsupported' : null };
 }

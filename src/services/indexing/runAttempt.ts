@@ -28,9 +28,11 @@ function commitForJob({ database }: ServiceContext, job: IndexJob, work: (sql: S
 }
 
 async function indexPlainText(context: ServiceContext, { job, part }: Attempt): Promise<void> {
-  const { text, errorCode } = await readPlainText(context.adapters.files, context.libraryFiles.getUri(part.localPath));
+  const { pages, errorCode } = await readPlainText(context.adapters.files, context.libraryFiles.getUri(part.localPath));
   await commitForJob(context, job, async (sql) => {
-    await storePageText(sql, part.id, { page: 1, text, wordBoxes: null });
+    for (const [index, text] of pages.entries()) {
+      await storePageText(sql, part.id, { page: index + 1, text, wordBoxes: null });
+    }
     await finishJob(sql, job, errorCode);
   });
 }
