@@ -4,6 +4,7 @@ import type { Adapters } from '@/device/Adapters';
 import { createDeviceAdapters } from '@/device/native/createDeviceAdapters';
 
 import { createFakeBilling } from './billing/createFakeBilling';
+import { registerDevMenu } from './registerDevMenu';
 
 const SYNC_SERVER_PORT = 8000;
 
@@ -15,7 +16,9 @@ function getDevelopmentServerUrl(): string | null {
 
 /** Returns the phone's adapters with a fake store and the development sync server. */
 export function createPhoneAdapters(): Adapters {
-  const adapters = createDeviceAdapters(createFakeBilling());
+  const billing = createFakeBilling();
+  registerDevMenu(billing);
+  const adapters = createDeviceAdapters(billing);
   const syncServerUrl = adapters.system.syncServerUrl ?? getDevelopmentServerUrl();
   return { ...adapters, system: { ...adapters.system, syncServerUrl } };
 }
