@@ -3,6 +3,7 @@ import { categories } from './categories';
 import { common } from './common';
 import { device } from './device';
 import { editor } from './editor';
+import { indexingErrors } from './indexing';
 import { library } from './library';
 import { lock, lockErrors } from './lock';
 import { partNames } from './partNames';
@@ -38,6 +39,7 @@ export const en = {
   /** One message for each `ServiceError` code. */
   errors: {
     ...assistantErrors,
+    ...indexingErrors,
     ...lockErrors,
     ...paywallErrors,
     ...recordErrors,
