@@ -1,6 +1,5 @@
 """Typed errors and their translation to HTTP responses."""
 
-import errno
 import logging
 from collections.abc import Mapping
 from enum import StrEnum
@@ -62,7 +61,6 @@ STATUS_BY_CODE = {
 FRAMEWORK_CODE_BY_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
-    413: ErrorCode.TOO_LARGE,
 }
 
 
@@ -142,9 +140,12 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.error("Database unavailable: %s", error)
         return build_error_response(ApiError(ErrorCode.UNAVAILABLE, "The database is unavailable."))
 
+    @app.exception_handler(OSError)
+    async def handle_storage_error(_: Request, error: OSError) -> JSONResponse:
+        logger.error("File storage unavailable", exc_info=error)
+        return build_error_response(ApiError(ErrorCode.UNAVAILABLE, "File storage is unavailable."))
+
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
         # Starlette re-raises the exception after this response, and uvicorn logs it.
-        if isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT):
-            return build_error_response(ApiError(ErrorCode.UNAVAILABLE, "The disk is full."))
         return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Unexpected server error."))

@@ -6,11 +6,11 @@ from sheaf_server.auth.dependencies import ClientHost, PrincipalDependency
 from sheaf_server.auth.schemas import CodeRequest, SignInRequest, SignInResult
 from sheaf_server.context import ContextDependency
 from sheaf_server.errors import ErrorCode, describe_errors
+from sheaf_server.request_body import BODY_ERRORS, SmallBodyRoute
 
-MAX_BODY_BYTES = 4096
-SIGN_IN_ERRORS = (ErrorCode.MALFORMED_BODY, ErrorCode.INVALID_REQUEST, ErrorCode.RATE_LIMITED)
+SIGN_IN_ERRORS = (*BODY_ERRORS, ErrorCode.INVALID_REQUEST, ErrorCode.RATE_LIMITED)
 
-router = APIRouter(prefix="/auth", tags=["auth"], max_body_size=MAX_BODY_BYTES)
+router = APIRouter(prefix="/auth", tags=["auth"], route_class=SmallBodyRoute)
 
 
 @router.post("/codes", status_code=204, responses=describe_errors(*SIGN_IN_ERRORS))

@@ -1,20 +1,23 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints
 
 from sheaf_server.schemas import Schema
 
 
+def strip_whitespace(value: object) -> object:
+    return value.strip() if isinstance(value, str) else value
+
+
 def normalize_email(email: str) -> str:
-    """Lower the case; EmailStr has already removed surrounding whitespace."""
     # Mail libraries decode "=?...?=" in a header, which could name a different recipient.
     if "=?" in email:
         raise ValueError("email must not contain a MIME encoded-word")
     return email.lower()
 
 
-Email = Annotated[EmailStr, AfterValidator(normalize_email)]
+Email = Annotated[EmailStr, BeforeValidator(strip_whitespace), AfterValidator(normalize_email)]
 
 
 class CodeRequest(Schema):

@@ -14,9 +14,13 @@ ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=10 * 365)
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, session_id: UUID) -> str:
     claims = {"sub": str(session_id), "exp": datetime.now(UTC) + TOKEN_LIFETIME}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str) -> UUID:
@@ -24,7 +28,7 @@ def decode_token(settings: Settings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[ALGORITHM],
             options={"require": ["exp", "sub"]},
         )

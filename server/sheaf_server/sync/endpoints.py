@@ -7,18 +7,13 @@ from fastapi.responses import FileResponse
 from sheaf_server.auth.dependencies import PrincipalDependency
 from sheaf_server.context import ContextDependency
 from sheaf_server.errors import ApiError, ErrorCode, describe_errors
+from sheaf_server.request_body import BODY_ERRORS
 from sheaf_server.sync import parts, records
-from sheaf_server.sync.request_body import iterate_multipart_file, read_record_version
+from sheaf_server.sync.parsing import iterate_multipart_file, read_record_version
 from sheaf_server.sync.schemas import MAX_SAFE_INTEGER, SHA256_PATTERN, ChangePage, PushResult
 
 COMMON_ERRORS = (ErrorCode.UNAUTHORIZED, ErrorCode.SYNC_EPOCH_MISMATCH, ErrorCode.INVALID_REQUEST)
-WRITE_ERRORS = (
-    *COMMON_ERRORS,
-    ErrorCode.MALFORMED_BODY,
-    ErrorCode.REQUEST_TIMEOUT,
-    ErrorCode.PART_MISMATCH,
-    ErrorCode.TOO_LARGE,
-)
+WRITE_ERRORS = (*COMMON_ERRORS, *BODY_ERRORS, ErrorCode.PART_MISMATCH)
 
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 RECORD_BODY = {
