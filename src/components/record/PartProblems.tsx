@@ -8,12 +8,11 @@ import { ServiceError, type ServiceErrorCode } from '@/services/ServiceError';
 
 const MAX_NAMED_FILE_COUNT = 3;
 
-function getProblem({ isFileMissing, indexState, indexError, filename }: Part): string | null {
+function getProblem({ isFileMissing, indexState, indexError }: Part): string | null {
   if (isFileMissing) return t('record.missingTitle');
-  if (indexState !== 'failed') return null;
-  return indexError
-    ? getErrorMessage(new ServiceError(indexError as ServiceErrorCode, { filename }))
-    : t('record.failedTitle');
+  // A queued part keeps the error of its last attempt, which a retry may still clear.
+  if (!indexError || indexState === 'pending' || indexState === 'processing') return null;
+  return getErrorMessage(new ServiceError(indexError as ServiceErrorCode));
 }
 
 function formatFilenames(allFilenames: string[]): string {

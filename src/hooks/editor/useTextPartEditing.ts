@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { showErrorToast } from '@/components/common';
 import { useServices } from '@/hooks/common/useServices';
 import type { PartFile } from '@/services/records/types';
+import { ServiceError } from '@/services/ServiceError';
 
 /** A text field becomes sluggish beyond this size. */
 const MAX_EDITABLE_BYTE_COUNT = 100_000;
@@ -29,7 +30,12 @@ export function useTextPartEditing(): TextPartEditing {
   const { indexing } = useServices();
   const [editedText, setEditedText] = useState<EditedText | null>(null);
   const reading = useMutation({
-    mutationFn: (part: PartFile) => indexing.readFileText(part, MAX_EDITABLE_BYTE_COUNT),
+    async mutationFn(part: PartFile) {
+      const { text, errorCode } = await indexing.readTextPart(part);
+      // Saving a partly decoded text would replace the file with a damaged one.
+      if (errorCode) throw new ServiceError(errorCode);
+      return text;
+    },
     onSuccess: (text, part) => setEditedText({ text, partId: part.id }),
     onError: showErrorToast,
   });

@@ -24,7 +24,6 @@ export const record = {
   noText: 'No text found',
   missing: 'Missing',
   missingTitle: 'The original is missing from this phone',
-  failedTitle: 'Couldn’t read the text',
   retryLabel: 'Retry {{filename}}',
   moreFiles: '{{filenames}} and {{count}} more',
   shareOriginal: 'Share original',
