@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { durationsMs, radii, shadows, sizes, spacing, useAppTheme } from '@/theme';
 
@@ -23,7 +24,6 @@ export function useIsToastVisible(): boolean {
 
 export function showToast(message: string, type: ToastType = 'success'): void {
   Toast.show({ type, text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showErrorToast(error: unknown): void {
@@ -32,6 +32,7 @@ export function showErrorToast(error: unknown): void {
 
 function ToastContent({ type, message }: { type: ToastType; message?: string }): ReactElement {
   const { colors } = useAppTheme();
+  useAnnouncement(message);
   return (
     <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
       {type === 'success' ? (
