@@ -31,6 +31,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // app uses, and the real library runs in Jest.
 jest.dontMock('react-native-reanimated');
 
+// @exodus/bytes takes a global Buffer as proof of Node's full TextDecoder, but Expo has replaced that with its own.
+// Loaded without Buffer, it runs the same code as on a phone.
+const { Buffer } = globalThis;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+Object.assign(globalThis, { Buffer });
+
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {

@@ -1,9 +1,9 @@
 import type { Billing, Product, StoreEntitlement } from '@/device/Billing';
 
 const PRODUCTS: Product[] = [
-  { id: 'monthly', localizedPrice: '$2.99', price: 2.99, currencyCode: 'USD' },
-  { id: 'annual', localizedPrice: '$19.99', price: 19.99, currencyCode: 'USD' },
-  { id: 'lifetime', localizedPrice: '$49.99', price: 49.99, currencyCode: 'USD' },
+  { id: 'monthly', localizedPrice: '$2.99', price: 2.99, currency: 'USD' },
+  { id: 'annual', localizedPrice: '$19.99', price: 19.99, currency: 'USD' },
+  { id: 'lifetime', localizedPrice: '$49.99', price: 49.99, currency: 'USD' },
 ];
 
 export interface FakeBilling extends Billing {

@@ -9,7 +9,6 @@ import type { TextRecognizer } from '@/device/TextRecognizer';
 import { openServices } from '@/services/openServices';
 
 import { loadSampleRecords } from '../../dev/samples/loadSampleRecords';
-import { waitForIndexing } from '../../dev/samples/waitForIndexing';
 import { createNodeAdapters } from '../../test/support/createNodeAdapters';
 import { readSpecimen } from '../../test/support/testFiles';
 import { PROJECT_DIRECTORY, SNAPSHOT_DIRECTORY } from './paths';
@@ -53,7 +52,7 @@ async function createSampleSnapshot(): Promise<void> {
   const services = await openServices(adapters);
   await services.start();
   await loadSampleRecords(services, { billing, readSpecimen, setTime: system.setTime });
-  if (Object.keys(services.indexing).length > 2) await waitForIndexing(services);
+  await services.indexing.waitUntilIdle();
   await services.close();
 
   // The preview's in-memory SQLite cannot load a file in WAL mode.
