@@ -11,7 +11,7 @@ import { paywall, paywallErrors } from './paywall';
 import { record } from './record';
 import { recordErrors } from './recordErrors';
 import { reminders, remindersErrors } from './reminders';
-import { search } from './search';
+import { search, searchErrors } from './search';
 import { settings } from './settings';
 import { startup } from './startup';
 import { sync, syncErrors } from './sync';
@@ -44,6 +44,7 @@ export const en = {
     ...paywallErrors,
     ...recordErrors,
     ...remindersErrors,
+    ...searchErrors,
     ...syncErrors,
     ...watermarkErrors,
   },

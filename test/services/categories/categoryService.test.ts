@@ -1,0 +1,39 @@
+import { openTestLibrary } from '../../support/openTestLibrary';
+
+test.each([
+  ['Home', ' HOME '],
+  ['Ärzte', 'a\u0308rzte'],
+  ['Straße', 'STRASSE'],
+])('%s and %s are the same name', async (name, variant) => {
+  const { categories } = (await openTestLibrary()).services;
+  await categories.createCategory({ name, color: 'teal' });
+  await expect(categories.createCategory({ name: variant, color: 'blue' })).rejects.toMatchObject({
+    code: 'categoryNameTaken',
+  });
+});
+
+test('a category can be renamed to another case of its own name', async () => {
+  const { categories } = (await openTestLibrary()).services;
+  const { id } = await categories.createCategory({ name: 'home', color: 'teal' });
+  await categories.updateCategory(id, { name: 'Home', color: 'sand' });
+  expect(await categories.listCategories()).toMatchObject([{ name: 'Home', color: 'sand' }]);
+});
+
+test('deleting a category keeps its records', async () => {
+  const library = await openTestLibrary();
+  const { id, category } = await library.saveRecord({ title: 'Lease', category: 'Home' });
+  await library.services.categories.deleteCategory(category!.id);
+  expect(await library.services.records.getRecord(id)).toMatchObject({ title: 'Lease', category: null });
+});
+
+test('a draft whose category was deleted saves without one', async () => {
+  const { categories, drafts, records } = (await openTestLibrary()).services;
+  const category = await categories.createCategory({ name: 'Home', color: 'teal' });
+  const { id } = await drafts.openNewDraft();
+  await drafts.updateFields(id, { title: 'Lease', categoryId: category.id });
+  await categories.deleteCategory(category.id);
+
+  await drafts.saveDraft(id);
+
+  expect((await records.getRecord(id))?.category).toBeNull();
+});
