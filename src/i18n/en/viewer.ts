@@ -1,1 +1,40 @@
-export const viewer = {};
+export const viewer = {
+  pagePosition: 'Page {{page}} of {{count}}',
+  partPosition: 'Part {{position}} of {{count}}',
+  pageLabel: 'Page {{page}}',
+  choosePart: 'Go to part',
+  matches: {
+    position: 'Match {{position}} of {{count}}',
+    previous: 'Previous match',
+    next: 'Next match',
+  },
+  password: {
+    title: 'This PDF is locked',
+    message: 'Enter its password to read it. Sheaf doesn’t keep the password.',
+    label: 'Password',
+    required: 'Enter the password.',
+    incorrect: 'That password didn’t work. Try again.',
+    show: 'Show password',
+    hide: 'Hide password',
+    open: 'Open PDF',
+  },
+  audio: {
+    play: 'Play',
+    pause: 'Pause',
+    rewind: 'Back {{count}} seconds',
+    forward: 'Forward {{count}} seconds',
+    position: 'Playback position',
+  },
+  partNotFound: { title: 'Part not found', message: 'It has been removed, here or on another phone.' },
+  missing: {
+    title: 'File missing',
+    message: 'The original is no longer on this phone. Edit the record to add it again.',
+  },
+  noPreview: { title: 'No preview for this file', message: 'Share it to open it in another app.' },
+  unreadable: {
+    title: 'Couldn’t open this file',
+    message: 'It may be damaged, or in a format that this phone can’t open. Another app may be able to.',
+  },
+  emptyText: { title: 'Nothing to show', message: 'This file has no text in it.' },
+  incompleteText: 'Some text is missing',
+};

@@ -84,7 +84,7 @@ export function createIndexingService(context: ServiceContext): IndexingService 
     },
 
     async readFileText(part, maxLength) {
-      if (part.kind === 'text') return (await readTextPart(part)).pages.join('\n').slice(0, maxLength);
+      if (part.kind === 'text') return (await readTextPart(part)).text.slice(0, maxLength);
       if (part.kind !== 'image' && part.kind !== 'pdf') return '';
       return (await readLeadingPages(part, maxLength)).slice(0, maxLength);
     },

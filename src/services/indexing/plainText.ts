@@ -8,9 +8,11 @@ export const MAX_TEXT_BYTES = 1024 * 1024;
 const PAGE_PATTERN = /[^]{1,10000}$|[^]{1,10000}\n|[^]{1,10000} |[^]{1,10000}/gu;
 
 export interface PlainText {
-  /** Sections short enough to index and to lay out. Lines are separated by `\n`. */
+  /** Lines are separated by `\n`. */
+  text: string;
+  /** `text` in sections short enough to index. */
   pages: string[];
-  /** Why `pages` are not the file's whole content. */
+  /** Why `text` is not the file's whole content. */
   errorCode: 'textTooLong' | 'textEncodingUnsupported' | null;
 }
 
@@ -20,6 +22,6 @@ export async function readPlainText(files: FileStore, uri: string): Promise<Plai
   const decodedText = legacyHookDecode(bytes.subarray(0, MAX_TEXT_BYTES));
   const text = removeUnstorableCharacters(decodedText).replace(/\r\n?/g, '\n').trimEnd();
   const pages = (text.match(PAGE_PATTERN) ?? []).map((page) => page.replace(/\n$/, ''));
-  if (bytes.length > MAX_TEXT_BYTES) return { pages, errorCode: 'textTooLong' };
-  return { pages, errorCode: /[\0\uFFFD]/.test(decodedText) ? 'textEncodingUnsupported' : null };
+  if (bytes.length > MAX_TEXT_BYTES) return { text, pages, errorCode: 'textTooLong' };
+  return { text, pages, errorCode: /[\0\uFFFD]/.test(decodedText) ? 'textEncodingUnsupported' : null };
 }
