@@ -1,13 +1,15 @@
-import type { Services } from '@/services/openServices';
+import type { ServiceAdapters } from '@/device/Adapters';
+import { openServices, type Services } from '@/services/openServices';
 
-/** Calls `listener` with the services that the root layout opens, before any screen renders. */
-export function observeServices(listener: (services: Services) => void): void {
-  // The app has no hook for development tools, so this wraps the module's export, as a Jest spy does.
-  const servicesModule: typeof import('@/services/openServices') = require('@/services/openServices');
-  const { openServices } = servicesModule;
-  servicesModule.openServices = async (adapters) => {
-    const services = await openServices(adapters);
-    listener(services);
-    return services;
-  };
+import { createListeners } from '../test/fakes/createListeners';
+
+const listeners = createListeners<Services>();
+
+/** Calls a listener with the services that the screens will use, before any of them renders. */
+export const observeServices = listeners.subscribe;
+
+export async function openObservedServices(adapters: ServiceAdapters): Promise<Services> {
+  const services = await openServices(adapters);
+  listeners.emit(services);
+  return services;
 }

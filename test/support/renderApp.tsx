@@ -5,8 +5,8 @@ import { create } from 'zustand';
 
 import type { Adapters } from '@/device/Adapters';
 import { AdaptersContext } from '@/device/AdaptersContext';
-import * as servicesModule from '@/services/openServices';
-import type { Services } from '@/services/openServices';
+import { ServicesOpenerContext } from '@/hooks/startup/ServicesOpenerContext';
+import { openServices, type Services } from '@/services/openServices';
 
 import { registerCleanup } from './cleanups';
 import type { NodeAdapters } from './createNodeAdapters';
@@ -15,7 +15,6 @@ import type { TestLibrary } from './openTestLibrary';
 import { resetStores } from './resetStores';
 
 const ROUTES_DIRECTORY = './src/app';
-const { openServices } = servicesModule;
 
 // Load the routes at import time, so that a cold Babel cache does not count against the first test's timeout.
 const routes = getMockContext(ROUTES_DIRECTORY);
@@ -42,10 +41,16 @@ export interface RenderedApp {
 }
 
 /** `renderRouter` turns on fake timers, which stall real I/O. The routes mount only once real timers are back. */
-function renderRoutes(adapters: Adapters, initialUrl: string): ReturnType<typeof renderRouter> {
+function renderRoutes(adapters: Adapters, initialUrl: string, servicesOpener: typeof openServices) {
   const useIsMounted = create(() => false);
   function Wrapper({ children }: PropsWithChildren) {
-    return useIsMounted() && <AdaptersContext value={adapters}>{children}</AdaptersContext>;
+    return (
+      useIsMounted() && (
+        <AdaptersContext value={adapters}>
+          <ServicesOpenerContext value={servicesOpener}>{children}</ServicesOpenerContext>
+        </AdaptersContext>
+      )
+    );
   }
   const result = renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: Wrapper });
   jest.useRealTimers();
@@ -62,18 +67,16 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
 
   let services: Services | undefined;
   let closing: Promise<void> | undefined;
-  const openSpy = jest.spyOn(servicesModule, 'openServices').mockImplementation(async (serviceAdapters) => {
-    services = await openServices(serviceAdapters);
+  let closingServices: Promise<void> | undefined;
+  const result = renderRoutes(adapters, initialUrl, async () => {
+    const opened = await openServices(adapters);
     // Unmounting closes the services without waiting; `closeApp` waits for that same call.
-    const { close } = services;
-    let closingServices: Promise<void> | undefined;
-    return Object.assign(services, { close: () => (closingServices ??= close()) });
+    services = { ...opened, close: () => (closingServices ??= opened.close()) };
+    return services;
   });
-  const result = renderRoutes(adapters, initialUrl);
 
   async function closeApp(): Promise<void> {
     result.unmount();
-    openSpy.mockRestore();
     await services?.close();
   }
 
