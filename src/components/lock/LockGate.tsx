@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View, type BaseSyntheticEvent } from 'react-native';
+import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { useAppSwitcherProtection } from '@/hooks/lock/useAppSwitcherProtection';
 import { IsLockedContext } from '@/hooks/lock/useIsLocked';
@@ -10,7 +10,7 @@ import { LockScreen, PrivacyCover } from './LockScreen';
 /** `pointerEvents` stops neither a field that focuses itself nor a click from a hardware keyboard. */
 const inputBlockingProps = {
   onFocus: () => Keyboard.dismiss(),
-  onClickCapture: (event: BaseSyntheticEvent) => event.stopPropagation(),
+  onClickCapture: (event: GestureResponderEvent) => event.stopPropagation(),
 };
 
 /**

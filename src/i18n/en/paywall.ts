@@ -1,7 +1,82 @@
-export const paywall = {};
+export const paywall = {
+  title: 'Get Full Access',
+  usage: {
+    below: '{{activeCount}} of {{activeLimit}} free records are in use.',
+    reached: 'All {{activeLimit}} free records are in use.',
+    exceeded: 'You have {{activeCount, number}} active records, and {{activeLimit}} are free. Nothing is removed.',
+  },
+  reasons: { draft: 'Your draft is kept.', unarchive: 'This record stays archived for now.' },
+  benefits: {
+    limit: 'All three plans remove the {{limit}}-record limit',
+    family: 'Share the purchase with family, never your library',
+    archiveAnyTime: 'Or stay free: archived records don’t count',
+    archive_one: 'Or archive a record to make room for free',
+    archive_other: 'Or archive {{count, number}} records to make room for free',
+  },
+  plansLabel: 'Plans',
+  plans: {
+    annual: {
+      name: 'Annual',
+      detail: '{{pricePerMonth}} a month',
+      period: 'a year',
+      buy: 'Buy for {{price}} a year',
+      terms: 'Renews yearly until you cancel.',
+    },
+    monthly: {
+      name: 'Monthly',
+      detail: 'Cancel any time',
+      period: 'a month',
+      buy: 'Buy for {{price}} a month',
+      terms: 'Renews monthly until you cancel.',
+    },
+    lifetime: {
+      name: 'Lifetime',
+      detail: 'No subscription',
+      period: 'once',
+      buy: 'Buy for {{price}} once',
+      terms: 'One payment. Nothing renews.',
+    },
+  },
+  saving: 'Save {{percent}}',
+  buy: 'Buy Full Access',
+  buying: 'Waiting for the store',
+  capacity: 'Capacity depends on your phone’s storage.',
+  restore: 'Restore purchases',
+  statusFailed: 'Couldn’t check your plan',
+  pricesFailed: 'Couldn’t load prices',
+  outcomes: {
+    purchased: 'Full Access is on.',
+    restored: 'Full Access restored.',
+    cancelled: 'Purchase cancelled. You weren’t charged.',
+    pending: 'The purchase is waiting for approval. Full Access starts once the store confirms it.',
+    nothingToRestore: 'Nothing to restore. This store account has no active Full Access.',
+  },
+  nextSteps: { draft: 'Your draft is ready to save.', unarchive: 'You can unarchive the record now.' },
+  owned: {
+    title: 'You have Full Access',
+    message: 'Keep as many records as your phone has room for.',
+    sources: {
+      annual: 'Annual plan',
+      monthly: 'Monthly plan',
+      lifetime: 'Lifetime purchase',
+      family: 'Shared by your family',
+      none: 'No record limit',
+    },
+    details: {
+      annual: 'Change or cancel it in your app store’s subscriptions.',
+      monthly: 'Change or cancel it in your app store’s subscriptions.',
+      lifetime: 'Paid once. Nothing renews.',
+      family: 'Only the purchase is shared, never your library.',
+      none: 'Confirmed by your app store.',
+    },
+    lapseTitle: 'Your records stay yours',
+    lapseMessage: 'If Full Access ever ends, nothing is hidden or removed.',
+  },
+};
 
 export const paywallErrors = {
   pricesUnavailable: 'Check your connection and try again.',
-  purchaseFailed: 'The store couldn’t complete the purchase. Try again, or restore purchases if you were charged.',
-  restoreFailed: 'Couldn’t reach the store to restore purchases. Check your connection and try again.',
+  purchaseFailed: 'The purchase didn’t go through. Try again, or restore purchases if you were charged.',
+  restoreFailed: 'Couldn’t reach the store. Check your connection and try again.',
+  storeNotConnected: 'Purchases aren’t available in this version of Sheaf.',
 };

@@ -1,3 +1,4 @@
+import { countRecords } from '@/db/repositories/recordRepository';
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
 import type { ProductId, StoreEntitlement } from '@/device/Billing';
 import { logError } from '@/utils/logError';
@@ -11,9 +12,13 @@ import { createPlans, type Plan } from './plans';
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 export type RestoreOutcome = 'restored' | 'nothingToRestore';
 
+export interface AccessStatus extends Entitlement {
+  activeCount: number;
+}
+
 export interface BillingService extends BackgroundService {
   /** Returns the stored entitlement, without asking the store. */
-  getEntitlement(): Promise<Entitlement>;
+  getStatus(): Promise<AccessStatus>;
   getPlans(): Promise<Plan[]>;
   purchase(id: ProductId): Promise<PurchaseOutcome>;
   /** Only grants: a lapse is detected by `refreshEntitlement`. */
@@ -57,7 +62,11 @@ export function createBillingService({ adapters, database, events }: ServiceCont
 
   return {
     refreshEntitlement,
-    getEntitlement: () => readSetting(database, entitlementSetting),
+
+    async getStatus() {
+      const entitlement = await readSetting(database, entitlementSetting);
+      return { ...entitlement, activeCount: await countRecords(database, false) };
+    },
 
     async getPlans() {
       const products = await billing.getProducts().catch(rejectWith('pricesUnavailable'));

@@ -11,7 +11,7 @@ export interface Plan extends Product {
 }
 
 function getSavingPercent(annual: Product, monthly: Product | undefined): number | null {
-  if (monthly?.currencyCode !== annual.currencyCode) return null;
+  if (monthly?.currency !== annual.currency) return null;
   const yearlyCost = monthly.price * MONTHS_PER_YEAR;
   const percent = Math.floor(((yearlyCost - annual.price) * 100) / yearlyCost);
   return percent > 0 ? percent : null;
