@@ -78,7 +78,7 @@ async function createFeatureServices(context: ServiceContext): Promise<FeatureSe
     reminders: createReminderService(context, { library, records }),
     search,
     settings: createSettingsService(context),
-    sync: createSyncService(context),
+    sync: createSyncService(context, { indexing }),
     watermark: createWatermarkService(context, { indexing, records }),
   };
 }

@@ -1,5 +1,6 @@
 import {
   deleteCategoryRow,
+  getCategoryNameKey,
   selectCategories,
   selectCategory,
   selectCategoryByName,
@@ -46,14 +47,25 @@ async function writeCategory(sql: SqlExecutor, id: string, values: CategoryFormV
   return category;
 }
 
+async function readNameKey(sql: SqlExecutor, id: string): Promise<string | null> {
+  const category = await selectCategory(sql, id);
+  return category && getCategoryNameKey(category.name);
+}
+
 export function createCategoryService({ adapters: { system }, database, events }: ServiceContext): CategoryService {
-  /** A category syncs as part of its records, so changing it is an edit to each of them. */
+  /**
+   * A category syncs as part of its records, so a new name or a deletion is an edit to each of them.
+   * A new color is not: as an edit, it would turn another phone's real edit into a conflict.
+   */
   async function changeCategory(id: string, write: (sql: SqlExecutor) => Promise<unknown>): Promise<void> {
     const recordIds = await database.runTransaction(async (sql) => {
       const memberIds = await selectRecordIdsInCategory(sql, id);
+      const previousNameKey = await readNameKey(sql, id);
       await write(sql);
-      for (const recordId of memberIds)
+      if ((await readNameKey(sql, id)) === previousNameKey) return memberIds;
+      for (const recordId of memberIds) {
         await upsertRecordVersion(sql, recordId, await createNextVersion(sql, system, recordId));
+      }
       return memberIds;
     });
     events.emit('categoriesChanged');
@@ -69,12 +81,7 @@ export function createCategoryService({ adapters: { system }, database, events }
       return category;
     },
 
-    async updateCategory(id, values) {
-      const stored = await selectCategory(database, id);
-      if (stored?.name === values.name && stored.color === values.color) return;
-      await changeCategory(id, (sql) => writeCategory(sql, id, values));
-    },
-
+    updateCategory: (id, values) => changeCategory(id, (sql) => writeCategory(sql, id, values)),
     deleteCategory: (id) => changeCategory(id, (sql) => deleteCategoryRow(sql, id)),
   };
 }
