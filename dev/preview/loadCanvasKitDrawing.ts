@@ -8,7 +8,7 @@ import { VENDOR_URL } from './vendor';
 export async function loadCanvasKitDrawing(): Promise<Drawing> {
   await LoadSkiaWeb({ locateFile: (filename) => `${VENDOR_URL}/${filename}` });
   // Skia binds to CanvasKit when its module is evaluated.
-  const api: typeof import('@shopify/react-native-skia') = require('@shopify/react-native-skia');
+  const api = await import('@shopify/react-native-skia');
   const { Skia } = api;
   let typography: Promise<Typography> | undefined;
 

@@ -25,6 +25,7 @@ export const SAMPLE_RECORDS = {
     reminders: [{ type: 'expiry', dueDate: '2026-12-31' }],
     savedOn: '2026-04-02',
   },
+  letter: { title: 'Kündigungsbestätigung', specimens: ['letter-de.jpg'], savedOn: '2026-04-20' },
   membership: {
     title: 'Climbing club card',
     category: 'Memberships',
@@ -73,7 +74,6 @@ export const SAMPLE_RECORDS = {
     reminders: [{ type: 'payment', dueDate: '2027-01-28' }],
     savedOn: '2027-01-05',
   },
-  letter: { title: 'Kündigungsbestätigung', specimens: ['letter-de.jpg'], savedOn: '2027-01-07' },
   idCard: {
     title: 'National ID card',
     category: 'Identity',

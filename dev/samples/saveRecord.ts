@@ -1,9 +1,7 @@
 import type { StoreEntitlement } from '@/device/Billing';
-import { entitlementSetting } from '@/services/billing/freeLimit';
 import type { Services } from '@/services/openServices';
 import type { RecordDetail } from '@/services/records/types';
 import type { Reminder } from '@/services/reminders/types';
-import { saveSetting } from '@/services/settings/saveSetting';
 
 import type { FileContent } from '../../test/fakes/createFakePicker';
 import type { FakeBilling } from '../billing/createFakeBilling';
@@ -50,13 +48,12 @@ export async function saveRecord({ context, drafts, records }: Services, input: 
   return record;
 }
 
-/** Sets the entitlement in both the store and the library, so that a refresh keeps it. */
+/** Changes what the store account owns, and lets the app learn of it. */
 export async function setEntitlement(
-  { context }: Services,
+  services: Services,
   billing: FakeBilling,
   source: StoreEntitlement['source'],
 ): Promise<void> {
   billing.source = source;
-  const verifiedAt = context.adapters.system.getTime();
-  await saveSetting(context, entitlementSetting, { fullAccess: source !== 'none', source, verifiedAt });
+  await services.billing.refreshEntitlement();
 }
