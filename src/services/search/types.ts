@@ -23,7 +23,7 @@ export interface HitPart extends PartSummary {
   position: number;
 }
 
-/** A record that contains every query word, with the location that matches best. */
+/** A location in a record that contains every query word. */
 export interface SearchHit {
   record: RecordSummary;
   field: SearchField;
@@ -35,10 +35,24 @@ export interface SearchHit {
   isCloseMatch: boolean;
 }
 
+/** A query word, which an entry contains when it has one of `patterns` or one of `closeWords`. */
+export interface SearchTerm {
+  /** Substrings of folded text. A leading or trailing space matches only at the edge of a word. */
+  patterns: string[];
+  /** Whether the separators inside the text's numbers are ignored. */
+  joinsNumbers: boolean;
+  closeWords: { id: number; word: string }[];
+}
+
+export type SearchScope = 'title' | 'content';
+
+export type RecordPosition = Pick<RecordSummary, 'createdAt' | 'sequence'>;
+
 /** The last record of a result page. */
 export interface SearchCursor {
-  tierIndex: number;
-  sortKey: number;
+  levelIndex: number;
+  scope: SearchScope;
+  position: RecordPosition;
 }
 
 export interface SearchPage {
@@ -47,7 +61,7 @@ export interface SearchPage {
 }
 
 export interface SearchOptions {
-  /** The maximum number of hits. */
+  /** A page ends with the record that brings it to this many hits. */
   pageSize?: number;
   /** The approximate length of each excerpt, in characters. */
   excerptLength?: number;
