@@ -27,6 +27,11 @@ function getLookupFragment(pattern: string, joinsNumbers: boolean): string | nul
   return [...longest].length >= TRIGRAM_LENGTH ? longest : null;
 }
 
+function intersect(sequences: number[], candidates: Candidates): number[] {
+  const distinctSequences = new Set(sequences);
+  return candidates ? candidates.filter((sequence) => distinctSequences.has(sequence)) : [...distinctSequences];
+}
+
 /** Returns a function that narrows a search through the index. It looks each term up once. */
 export function createCandidateFinder(sql: SqlExecutor): (terms: SearchTerm[]) => Promise<Candidates> {
   const lookups = new Map<string, Candidates>();
@@ -41,16 +46,15 @@ export function createCandidateFinder(sql: SqlExecutor): (terms: SearchTerm[]) =
   }
 
   return async (terms) => {
-    let candidates: Set<number> | null = null;
+    let candidates: Candidates = null;
     // Longer words are rarer.
     const longestFirst = [...terms].sort((first, second) => second.patterns[0]!.length - first.patterns[0]!.length);
     for (const term of longestFirst) {
       const sequences = await findTermCandidates(term);
       if (sequences === null) continue;
-      const previous: Set<number> | null = candidates;
-      candidates = new Set(previous ? sequences.filter((sequence) => previous.has(sequence)) : sequences);
-      if (candidates.size <= SUFFICIENT_CANDIDATE_COUNT) break;
+      candidates = intersect(sequences, candidates);
+      if (candidates.length <= SUFFICIENT_CANDIDATE_COUNT) break;
     }
-    return candidates && [...candidates];
+    return candidates;
   };
 }

@@ -60,7 +60,9 @@ function getSplits(word: string): string[][] {
 /** Numbers get no close matches: one that differs by a digit is another number. */
 function isEligible(word: string): boolean {
   const letterCount = word.replace(/\d/g, '').length;
-  return letterCount >= MIN_LENGTH_FOR_ONE_EDIT && word.length <= MAX_WORD_LENGTH && !/[ \u{10000}-\u{10ffff}]/u.test(word);
+  return (
+    letterCount >= MIN_LENGTH_FOR_ONE_EDIT && word.length <= MAX_WORD_LENGTH && !/[ \u{10000}-\u{10ffff}]/u.test(word)
+  );
 }
 
 /** Widens an exact term with the typos and misread forms of its word that the library contains. */
@@ -78,7 +80,9 @@ export async function findCloseTerms(sql: SqlExecutor, term: SearchTerm): Promis
     const editCount = getSubstringEditDistance(` ${word} `, ` ${candidate.word} `);
     // An inner match has one edit, and at most two more for the spaces.
     const isInnerMatch =
-      word.length >= MIN_LENGTH_FOR_INNER_MATCH && editCount <= 3 && getSubstringEditDistance(word, candidate.word) <= 1;
+      word.length >= MIN_LENGTH_FOR_INNER_MATCH &&
+      editCount <= 3 &&
+      getSubstringEditDistance(word, candidate.word) <= 1;
     if (editCount <= 1) nearWords.push(candidate);
     else if (editCount <= maxEditCount || isInnerMatch) farWords.push(candidate);
   }

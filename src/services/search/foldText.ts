@@ -82,7 +82,10 @@ const FOLDING_STEPS: [RegExp, Replacer][] = [
 ];
 
 export function foldText(text: string): string {
-  return FOLDING_STEPS.reduce((input, [pattern, replacer]) => input.replace(pattern, replacer), ` ${text} `).toLowerCase();
+  return FOLDING_STEPS.reduce(
+    (input, [pattern, replacer]) => input.replace(pattern, replacer),
+    ` ${text} `,
+  ).toLowerCase();
 }
 
 /** Removes the separators inside the numbers of folded text. */
@@ -143,7 +146,10 @@ export function foldTextWithOffsets(source: string): FoldedText {
     text: text.toLowerCase(),
     getSourceRange(range) {
       const padded = editsByStep.reduceRight(
-        ({ start, end }, edits) => ({ start: getInputRange(edits, start).start, end: getInputRange(edits, end - 1).end }),
+        ({ start, end }, edits) => ({
+          start: getInputRange(edits, start).start,
+          end: getInputRange(edits, end - 1).end,
+        }),
         range,
       );
       return { start: Math.max(0, padded.start - 1), end: Math.min(source.length, padded.end - 1) };

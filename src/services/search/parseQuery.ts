@@ -1,5 +1,5 @@
 import { ServiceError } from '../ServiceError';
-import { foldText, joinNumbers, STANDALONE_CHARACTER } from './foldText';
+import { foldText, joinNumbers } from './foldText';
 import type { SearchTerm } from './types';
 
 const MIN_QUERY_LENGTH = 2;
@@ -7,6 +7,7 @@ const MAX_QUERY_LENGTH = 200;
 
 /** A word of one or two characters occurs inside too many others, so it matches only at the start of a word. */
 const SHORT_FIRST_WORD = /^[^ _.,/:-]{1,2}(?: |$)/u;
+const OPTIONAL_PUNCTUATION = /(?<!\d)[-'’.]|[-'’.](?!\d)/g;
 const WHITESPACE_OUTSIDE_NUMBER = /(?<!\d)\s+|\s+(?!\d)/;
 
 export interface ParsedQuery {
@@ -20,17 +21,26 @@ export function isSearchableQuery(query: string): boolean {
   return query.trim().length >= MIN_QUERY_LENGTH;
 }
 
-function createTerm(phrase: string, joinsNumbers: boolean): SearchTerm {
+function createPattern(spelling: string, joinsNumbers: boolean): string {
+  const phrase = (joinsNumbers ? joinNumbers(foldText(spelling)) : foldText(spelling)).trim();
   // `12 345 67` must find 1234567, so a short group of digits may match inside a number.
   const isDigitGroup = joinsNumbers && /^\d+$/.test(phrase);
+  return SHORT_FIRST_WORD.test(phrase) && !isDigitGroup ? ` ${phrase}` : phrase;
+}
+
+function createTerm(word: string, joinsNumbers: boolean): SearchTerm {
   // `e-mail` also finds `email`, and `long-term` finds that word hyphenated across lines.
-  const spellings = STANDALONE_CHARACTER.test(phrase) ? [phrase] : [phrase, phrase.replace(/(?<![_.,/:-]) /g, '')];
-  const patterns = spellings.map((text) => (SHORT_FIRST_WORD.test(text) && !isDigitGroup ? ` ${text}` : text));
+  const spellings = [word, word.replace(OPTIONAL_PUNCTUATION, '')];
+  const patterns = spellings.map((spelling) => createPattern(spelling, joinsNumbers));
   return { patterns: [...new Set(patterns)], joinsNumbers, closeWords: [] };
 }
 
-function foldWords(words: string[]): string[] {
-  return [...new Set(words.map((word) => foldText(word).trim()))].filter((phrase) => phrase !== '');
+function hasDigit(word: string): boolean {
+  return /\d/.test(foldText(word));
+}
+
+function splitQuery(query: string, separator: RegExp): string[] {
+  return [...new Set(query.split(separator))].filter((word) => foldText(word).trim() !== '');
 }
 
 /** Query words are separated by whitespace. Punctuation inside one makes it a phrase. */
@@ -39,9 +49,9 @@ export function parseQuery(query: string): ParsedQuery {
   if (text.length > MAX_QUERY_LENGTH) throw new ServiceError('queryTooLong', { maxLength: MAX_QUERY_LENGTH });
   if (!isSearchableQuery(text)) return { terms: [], typedNumberTerms: [] };
   return {
-    terms: foldWords(text.split(/\s+/)).map((phrase) => createTerm(joinNumbers(phrase), /\d/.test(phrase))),
-    typedNumberTerms: foldWords(text.split(WHITESPACE_OUTSIDE_NUMBER))
-      .filter((phrase) => /\d/.test(phrase))
-      .map((phrase) => createTerm(phrase, false)),
+    terms: splitQuery(text, /\s+/).map((word) => createTerm(word, hasDigit(word))),
+    typedNumberTerms: splitQuery(text, WHITESPACE_OUTSIDE_NUMBER)
+      .filter(hasDigit)
+      .map((word) => createTerm(word, false)),
   };
 }
