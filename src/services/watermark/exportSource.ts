@@ -29,8 +29,8 @@ export async function createExportSource(context: ServiceContext, parts: Part[])
     try {
       const pageCount = await countPages(context, part);
       for (let page = 1; page <= pageCount; page += 1) {
-source.pages.push({ key: getPageKey(part.id, page), index: source.pages.length, part, page });
-}
+        source.pages.push({ key: getPageKey(part.id, page), index: source.pages.length, part, page });
+      }
     } catch (error) {
       if (!(error instanceof ServiceError)) throw error;
       source.unavailableParts.push({ part, error });

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { Typography } from '@/device/Drawing';
 import { shrinkToFit, type Size } from '@/utils/geometry';
 
 import type { ServiceContext } from '../ServiceContext';
@@ -12,9 +13,17 @@ const MAX_PREVIEW_PIXEL_COUNT = 4_000_000;
 /** The largest texture that current phones accept. */
 const MAX_PREVIEW_SIZE = { width: 8192, height: 8192 };
 
+/** What the editor needs to draw a page. */
+export interface PagePreview {
+  raster: PageRaster;
+  /** The content of the raster's file. */
+  bytes: Uint8Array;
+  typography: Typography;
+}
+
 /** Renders pages on demand for one editor, and keeps them until it closes. */
 export interface PagePreviews {
-  getPreview(source: SourcePage, signal: AbortSignal): Promise<PageRaster>;
+  getPreview(source: SourcePage, signal: AbortSignal): Promise<PagePreview>;
   getThumbnail(source: SourcePage, signal: AbortSignal): Promise<ImageFile>;
   /** Removes the files. A later request renders again. */
   clear(): Promise<void>;
@@ -27,9 +36,10 @@ function getPreviewSize(size: Size): Size {
 export function createPagePreviews(context: ServiceContext): PagePreviews {
   const { adapters, imaging, temporaryFiles } = context;
   const mutex = new Mutex();
-  const previews = new Map<string, PageRaster>();
+  const rasters = new Map<string, PageRaster>();
   const thumbnails = new Map<string, ImageFile>();
   const directoryUris: string[] = [];
+  let typography: Typography | undefined;
 
   function createRenderer<File>(
     cache: Map<string, File>,
@@ -49,7 +59,7 @@ export function createPagePreviews(context: ServiceContext): PagePreviews {
       cache.get(source.key) ?? mutex.runExclusive(() => cache.get(source.key) ?? renderOnce(source, signal), priority);
   }
 
-  const getPreview = createRenderer(previews, 1, (source, uri) =>
+  const getRaster = createRenderer(rasters, 1, (source, uri) =>
     writePageRaster(context, source, uri, { getImageSize: getPreviewSize, isLossless: false }),
   );
   const renderPdfThumbnail = createRenderer(thumbnails, 0, ({ part, page }, uri) =>
@@ -60,14 +70,18 @@ export function createPagePreviews(context: ServiceContext): PagePreviews {
   );
 
   return {
-    getPreview,
+    async getPreview(source, signal) {
+      const raster = await getRaster(source, signal);
+      typography ??= await adapters.drawing.loadTypography();
+      return { raster, bytes: await adapters.files.readBytes(raster.uri), typography };
+    },
     async getThumbnail(source, signal) {
       if (source.page === 1 && source.part.thumbnail) return source.part.thumbnail;
-      return source.part.kind === 'pdf' ? renderPdfThumbnail(source, signal) : getPreview(source, signal);
+      return source.part.kind === 'pdf' ? renderPdfThumbnail(source, signal) : getRaster(source, signal);
     },
     clear: () =>
       mutex.runExclusive(async () => {
-        previews.clear();
+        rasters.clear();
         thumbnails.clear();
         for (const uri of directoryUris.splice(0)) await adapters.files.removeEntry(uri);
       }),

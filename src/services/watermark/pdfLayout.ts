@@ -28,7 +28,10 @@ export function getPdfImageSize(size: Size): Size {
     return limitPixelCount(shrinkToFit(size, { width: shortSide, height: Infinity }), MAX_SPLIT_PIXEL_COUNT);
   }
   const isLandscape = size.width > size.height;
-  return shrinkToFit(size, isLandscape ? { width: longSide, height: shortSide } : { width: shortSide, height: longSide });
+  return shrinkToFit(
+    size,
+    isLandscape ? { width: longSide, height: shortSide } : { width: shortSide, height: longSide },
+  );
 }
 
 /** Returns the part of the image, in pixels, that each PDF page shows. */

@@ -87,9 +87,11 @@ function findInColumn(pageText: string, { start, end }: Span): (Span & Pick<Sens
   const text = pageText.slice(start, end);
   const mask = (match: string) => '#'.repeat(match.length);
   const dates = findMatches(text, DATE_PATTERN, start);
-  const numbers = findMatches(text.replace(DATE_PATTERN, mask).replace(AMOUNT_PATTERN, mask), NUMBER_PATTERN, start).filter(
-    (span) => pageText.slice(span.start, span.end).replace(/\D/g, '').length >= MIN_DIGIT_COUNT,
-  );
+  const numbers = findMatches(
+    text.replace(DATE_PATTERN, mask).replace(AMOUNT_PATTERN, mask),
+    NUMBER_PATTERN,
+    start,
+  ).filter((span) => pageText.slice(span.start, span.end).replace(/\D/g, '').length >= MIN_DIGIT_COUNT);
   return [
     ...dates.map((span) => ({ ...span, kind: 'date' as const })),
     ...numbers.map((span) => ({ ...span, kind: 'number' as const })),
@@ -108,7 +110,11 @@ export function findSensitiveDetails({ text, wordBoxes }: PageText): SensitiveDe
       : splitColumns(words).flatMap((column) => findInColumn(text, column));
     return spans
       .filter((span) => getWords(span).length > 0)
-      .map((span) => ({ kind: span.kind, text: text.slice(span.start, span.end), box: getPaddedBounds(getWords(span)) }));
+      .map((span) => ({
+        kind: span.kind,
+        text: text.slice(span.start, span.end),
+        box: getPaddedBounds(getWords(span)),
+      }));
   });
 }
 

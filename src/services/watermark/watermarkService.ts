@@ -23,7 +23,13 @@ import { saveSetting } from '../settings/saveSetting';
 import { createExportSource, getPageKey, resolveFormat } from './exportSource';
 import { createPagePreviews, type PagePreviews } from './pagePreviews';
 import { findSensitiveDetails, type SensitiveDetail } from './sensitiveDetails';
-import { MAX_EXPORT_PAGE_COUNT, type ExportRequest, type ExportSource, type SharedCopy, type SourcePage } from './types';
+import {
+  MAX_EXPORT_PAGE_COUNT,
+  type ExportRequest,
+  type ExportSource,
+  type SharedCopy,
+  type SourcePage,
+} from './types';
 import { writeExport, type ExportJob } from './writeExport';
 
 const MIME_TYPES = { images: 'image/jpeg', pdf: 'application/pdf' };

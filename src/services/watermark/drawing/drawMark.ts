@@ -68,7 +68,9 @@ export function drawMark(
   withResources((track) => {
     const paint = track(Skia.Paint());
     const texture = track(stamp.image);
-    paint.setShader(track(texture.makeShaderOptions(TileMode.Repeat, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)));
+    paint.setShader(
+      track(texture.makeShaderOptions(TileMode.Repeat, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)),
+    );
     for (const row of layOutRows(page, stamp, style)) {
       for (let stripIndex = 0; stripIndex < stripCount; stripIndex += 1) {
         canvas.drawVertices(track(createStrip(row, stripIndex)), BlendMode.Modulate, paint);

@@ -37,5 +37,6 @@ export function createLuminanceMap(
 
   const getIndex = (position: number, count: number) =>
     Math.max(0, Math.min(count - 1, Math.floor(position * SAMPLES_PER_EM)));
-  return ({ x, y }) => getLuminance(pixels, (getIndex(y, size.height) * size.width + getIndex(x, size.width)) * 4) / 255;
+  return ({ x, y }) =>
+    getLuminance(pixels, (getIndex(y, size.height) * size.width + getIndex(x, size.width)) * 4) / 255;
 }

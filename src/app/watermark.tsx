@@ -1,0 +1,71 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Stamp from 'lucide-react-native/icons/stamp';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup, StackHeader } from '@/components/common';
+import { UnavailablePartsNotice } from '@/components/watermark/EditorNotices';
+import { WatermarkEditor } from '@/components/watermark/WatermarkEditor';
+import { useExportSetup } from '@/hooks/watermark/useExportSetup';
+import { t } from '@/i18n';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { radii, sizes, spacing } from '@/theme';
+
+const PREVIEW_SKELETON_HEIGHT = 240;
+
+export default function WatermarkScreen(): ReactElement {
+  const {
+    recordId = '',
+    partId,
+    page,
+    exportId,
+  } = useLocalSearchParams<{ recordId?: string; partId?: string; page?: string; exportId?: string }>();
+  const { setup, error, retry } = useExportSetup(recordId, exportId);
+  const firstPage = setup?.source.pages[0];
+
+  if (setup && firstPage) {
+    return (
+      <WatermarkEditor
+        {...setup}
+        recordId={recordId}
+        firstPage={firstPage}
+        partId={partId}
+        page={Number(page ?? 1)}
+        isCopyMissing={exportId !== undefined && !setup.copy}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t('watermark.title')} navigationIcon="close" />
+      {setup && (
+        <EmptyState icon={Stamp} title={t('watermark.empty.title')} message={t('watermark.empty.message')}>
+          <UnavailablePartsNotice parts={setup.source.unavailableParts} />
+          <Button
+            label={t('watermark.empty.action')}
+            onPress={() => router.replace({ pathname: '/editor', params: { recordId } })}
+            style={styles.action}
+          />
+        </EmptyState>
+      )}
+      {!setup && error && (
+        <View style={styles.content}>
+          <ErrorState title={t('watermark.loadFailed')} message={getErrorMessage(error)} onRetry={retry} />
+        </View>
+      )}
+      {!setup && !error && (
+        <SkeletonGroup style={styles.content}>
+          <Skeleton height={PREVIEW_SKELETON_HEIGHT} radius={radii.thumbnail} />
+          <Skeleton height={sizes.inputHeight} radius={radii.input} />
+          <Skeleton width="70%" height={sizes.chipHeight} radius={radii.chip} />
+        </SkeletonGroup>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  action: { alignSelf: 'center' },
+});
