@@ -1,5 +1,4 @@
 export const search = {
-  title: 'Search',
   placeholder: 'Search inside your documents',
   clearQuery: 'Clear search',
   recent: 'Recent',

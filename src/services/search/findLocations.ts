@@ -8,7 +8,7 @@ import type { SqlExecutor } from '@/device/SqliteConnection';
 import { createCandidateFinder } from './createCandidateFinder';
 import { findCloseTerms, type CloseTerms } from './findCloseTerms';
 import type { ParsedQuery } from './parseQuery';
-import type { SearchCursor, SearchScope, SearchTerm } from './types';
+import type { SearchCursor, SearchPage, SearchScope, SearchTerm } from './types';
 
 const MAX_CONTENT_HITS_PER_RECORD = 3;
 const SCOPES: SearchScope[] = ['title', 'content'];
@@ -22,9 +22,8 @@ export interface RankedLocation extends MatchLocation {
   isCloseMatch: boolean;
 }
 
-export interface LocationPage {
+interface LocationPage extends Omit<SearchPage, 'hits'> {
   locations: RankedLocation[];
-  nextCursor: SearchCursor | null;
 }
 
 /** Returns a function that gives a level's terms. Close words are looked up only when a close level is reached. */
@@ -59,6 +58,7 @@ export async function findLocations(
     const candidates = await findCandidates(terms);
     if (candidates?.length === 0) continue;
 
+    const isCloseMatch = level === 'near' || level === 'far';
     const resumed = cursor?.levelIndex === levelIndex ? cursor : null;
     for (const scope of SCOPES.slice(resumed ? SCOPES.indexOf(resumed.scope) : 0)) {
       const after = resumed?.scope === scope ? resumed.position : null;
@@ -71,13 +71,14 @@ export async function findLocations(
         sequences.length > 0 ? await selectMatchLocations(sql, criteria, sequences, MAX_CONTENT_HITS_PER_RECORD) : [];
 
       for (const [index, position] of positions.entries()) {
-        if (locations.length >= pageSize || index === freeCount) return { locations, nextCursor: lastCursor };
-        const isCloseMatch = level === 'near' || level === 'far';
+        if (locations.length >= pageSize || index === freeCount) {
+          return { locations, nextCursor: lastCursor, hasMoreExactHits: !isCloseMatch };
+        }
         const ownLocations = found.filter((location) => location.sequence === position.sequence);
         locations.push(...ownLocations.map((location) => ({ ...location, terms, isCloseMatch })));
         lastCursor = { levelIndex, scope, position };
       }
     }
   }
-  return { locations, nextCursor: null };
+  return { locations, nextCursor: null, hasMoreExactHits: false };
 }

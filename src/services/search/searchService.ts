@@ -68,15 +68,15 @@ export function createSearchService(
     async searchRecords(query, cursor = null, options = {}) {
       const { pageSize = DEFAULT_PAGE_SIZE, excerptLength = DEFAULT_EXCERPT_LENGTH } = options;
       const parsedQuery = parseQuery(query);
-      if (parsedQuery.terms.length === 0) return { hits: [], nextCursor: null };
-      const { locations, nextCursor } = await findLocations(database, parsedQuery, cursor, pageSize);
+      if (parsedQuery.terms.length === 0) return { hits: [], nextCursor: null, hasMoreExactHits: false };
+      const { locations, ...paging } = await findLocations(database, parsedQuery, cursor, pageSize);
       const records = await library.getSummaries(locations.map((location) => location.recordId));
       const hits = locations.flatMap((location) => {
         // The record is missing when it was deleted between the two reads.
         const record = records.get(location.recordId);
         return record ? [createHit(location, record, excerptLength)] : [];
       });
-      return { hits, nextCursor };
+      return { hits, ...paging };
     },
 
     async findMatchesInPart(partId, query) {

@@ -58,6 +58,8 @@ export interface SearchCursor {
 export interface SearchPage {
   hits: SearchHit[];
   nextCursor: SearchCursor | null;
+  /** False when the following pages hold only close matches. */
+  hasMoreExactHits: boolean;
 }
 
 export interface SearchOptions {
