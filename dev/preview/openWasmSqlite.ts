@@ -8,6 +8,8 @@ import { importVendorModule } from './vendor';
 
 /** Runs the database in memory, and writes all of it to `files` after each commit. */
 export async function openWasmSqlite(files: FileStore): Promise<SqliteConnection> {
+  // It would warn that the origin private file system is unavailable, which this connection does not use.
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
   const module = await importVendorModule<{ default: typeof initSqlite }>('sqlite3.mjs');
   const { capi, oo1, wasm } = await module.default();
   const uri = `${files.libraryUri}/${DATABASE_FILENAME}`;
