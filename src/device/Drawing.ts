@@ -12,7 +12,8 @@ export type SkiaApi = Pick<
   | 'FontWeight'
   | 'ImageFormat'
   | 'MipmapMode'
-  | 'PaintStyle'
+  | 'TileMode'
+  | 'VertexMode'
 >;
 
 export interface Typography {
