@@ -30,7 +30,7 @@ export function usePagePreview(source: SourcePage): UseQueryResult<PagePreview> 
   });
 }
 
-export function useSourceThumbnail(source: SourcePage): UseQueryResult<ImageFile> {
+export function useSourceThumbnail(source: SourcePage): UseQueryResult<ImageFile | null> {
   const previews = usePagePreviews();
   return useQuery({
     queryKey: ['watermark', 'thumbnail', source.key],
