@@ -25,7 +25,7 @@ interface Span {
 }
 
 function splitAxis(axisLength: number, maxLength: number, overlap: number): Span[] {
-  const spanCount = Math.max(1, Math.ceil((axisLength - overlap) / (maxLength - overlap)));
+  const spanCount = Math.round(maxLength) >= axisLength ? 1 : Math.ceil((axisLength - overlap) / (maxLength - overlap));
   const stride = (axisLength - overlap) / spanCount;
   return Array.from({ length: spanCount }, (_, index) => {
     const isLast = index === spanCount - 1;
@@ -37,14 +37,17 @@ function splitAxis(axisLength: number, maxLength: number, overlap: number): Span
   });
 }
 
-function getRecognitionScale({ width, height }: Size): number {
-  return Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
+/** Shrinks a photo to one tile, and a long image only until its short side is half a tile. */
+export function getInitialScale({ width, height }: Size): number {
+  return Math.min(1, MAX_TILE_SIDE / Math.min(Math.max(width, height), 2 * Math.min(width, height)));
 }
 
-/** Splits an image into overlapping tiles, in reading order. A photo of ordinary size is one tile. */
-export function planTiles(imageSize: Size): Tile[] {
-  const { width, height } = imageSize;
-  const scale = getRecognitionScale(imageSize);
+export function getMaxScale({ width, height }: Size): number {
+  return Math.sqrt(MAX_PIXEL_COUNT / (width * height));
+}
+
+/** Splits an image that is recognized at `scale` into overlapping tiles, in reading order. */
+export function planTiles({ width, height }: Size, scale: number): Tile[] {
   const maxLength = Math.min(MAX_TILE_SIDE, Math.max(MIN_TILE_LENGTH, 2 * Math.min(width, height) * scale)) / scale;
   const columns = splitAxis(width, maxLength, TILE_OVERLAP / scale);
   return splitAxis(height, maxLength, TILE_OVERLAP / scale).flatMap((row) =>

@@ -5,6 +5,7 @@ import type { Rectangle, Size } from '@/utils/geometry';
 import { removeUnstorableCharacters } from '@/utils/text';
 
 import type { WordBox } from '../records/types';
+import { measureLegibility } from './legibility';
 import type { Tile } from './tiles';
 
 export interface RecognizedText {
@@ -101,4 +102,17 @@ export function combineTiles(recognitions: TileRecognition[], imageSize: Size): 
     return boxes.map((box) => convertToFractions(box, imageSize));
   });
   return { text: lines.map((line) => line.text).join('\n'), wordBoxes };
+}
+
+/** Two readings of one image make different mistakes. This adds the well-formed words that only `other` has. */
+export function appendMissingWords(primary: RecognizedText, other: RecognizedText): RecognizedText {
+  let { text } = primary;
+  const wordBoxes = [...primary.wordBoxes];
+  for (const box of other.wordBoxes) {
+    const word = other.text.slice(box.start, box.end);
+    if (text.includes(word) || measureLegibility(word).share < 1) continue;
+    text += `\n${word}`;
+    wordBoxes.push({ ...box, start: text.length - word.length, end: text.length });
+  }
+  return { text, wordBoxes };
 }
