@@ -17,8 +17,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useBackHandler } from '@/hooks/common/useBackHandler';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { t } from '@/i18n';
 import { durationsMs, radii, spacing, useAppTheme } from '@/theme';
 
@@ -41,7 +41,7 @@ interface BottomSheetProps extends PropsWithChildren {
 /** Rendered in a `Portal` because the app lock could not cover a native `Modal`. */
 export function BottomSheet({ isVisible, ...props }: BottomSheetProps): ReactElement | null {
   useBackHandler(isVisible, props.onDismiss);
-  useAnnouncement(isVisible ? props.title : null);
+  useOverlay(isVisible, props.title);
   if (!isVisible) return null;
   return (
     <Portal>

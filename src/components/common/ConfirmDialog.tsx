@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -46,7 +46,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
-  useAnnouncement(isVisible ? title : null);
+  useOverlay(isVisible, title);
   if (!isVisible) return null;
   return (
     <Portal>
@@ -61,7 +61,7 @@ export function ConfirmDialog({
         </ScrollView>
         <View style={[styles.actions, alternative && styles.stacked]}>
           <Button variant="text" label={cancelLabel} disabled={isBusy} onPress={onCancel} />
-          {alternative && <Button variant="text" {...alternative} />}
+          {alternative && <Button variant="text" disabled={isBusy} {...alternative} />}
           <Button
             variant="text"
             label={confirmLabel}

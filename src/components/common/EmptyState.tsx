@@ -8,6 +8,7 @@ import { Illustration } from './Illustration';
 import { Text } from './Text';
 
 const SHORT_WINDOW_HEIGHT = 700;
+const MAX_TEXT_WIDTH = 340;
 const ILLUSTRATION_SIZES = { regular: 208, short: 120 };
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -50,5 +51,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
   shortContent: { gap: spacing.lg },
   illustration: { alignItems: 'center' },
-  texts: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  texts: { alignSelf: 'center', maxWidth: MAX_TEXT_WIDTH, gap: spacing.sm },
 });

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useHaptics } from '@/hooks/common/useHaptics';
 import { radii, sizes, spacing, useAppTheme } from '@/theme';
 
 import { Icon } from './Icon';
+import { SelectionFill } from './SelectionFill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,12 +27,17 @@ interface FilterChipProps {
   icon?: LucideIcon;
 }
 
-export function FilterChip({ label, onPress, isSelected, variant = 'filled', icon }: FilterChipProps): ReactElement {
+export function FilterChip({
+  label,
+  onPress,
+  isSelected = false,
+  variant = 'filled',
+  icon,
+}: FilterChipProps): ReactElement {
   const { colors } = useAppTheme();
   const playHaptic = useHaptics();
   const roles = SELECTED_ROLES[variant];
   const content = isSelected ? roles.content : 'onSurfaceVariant';
-  const fill = colors[roles.container];
 
   return (
     <Touchable
@@ -41,11 +47,10 @@ export function FilterChip({ label, onPress, isSelected, variant = 'filled', ico
         playHaptic('selection');
         onPress();
       }}
-      style={[
-        styles.chip,
-        isSelected ? { backgroundColor: fill, borderColor: fill } : { borderColor: colors.outlineVariant },
-      ]}
+      style={styles.chip}
     >
+      <View style={[styles.outline, { borderColor: isSelected ? colors[roles.container] : colors.outlineVariant }]} />
+      <SelectionFill isSelected={isSelected} color={roles.container} />
       {icon && <Icon icon={icon} size={sizes.iconSizeSmall} color={content} />}
       <Text variant="labelLarge" color={content} numberOfLines={1} style={styles.label}>
         {label}
@@ -79,9 +84,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: TOUCH_MARGIN,
     paddingHorizontal: spacing.md,
-    borderWidth: 1,
     borderRadius: radii.chip,
   },
+  outline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: radii.chip },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: TOUCH_MARGIN, paddingHorizontal: spacing.lg, paddingVertical: TOUCH_MARGIN },

@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
@@ -13,6 +13,13 @@ import { Text } from './Text';
 /** Headings are large already, and at 200% they would push the actions off a small screen. */
 const MAX_TITLE_SCALE = 1.4;
 
+/** A trailing icon button reaches into the gutter, so that its glyph and not its touch target meets the edge. */
+function HeaderActions({ children }: PropsWithChildren): ReactElement {
+  const lastAction = Children.toArray(children).at(-1);
+  const endsWithIcon = isValidElement(lastAction) && lastAction.type === IconButton;
+  return <View style={[styles.actions, endsWithIcon && styles.intoGutter]}>{children}</View>;
+}
+
 /** The header of a tab's root screen. `children` are its actions. */
 export function RootHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
@@ -20,7 +27,7 @@ export function RootHeader({ title, children }: PropsWithChildren<{ title: strin
       <Text role="heading" variant="headlineLarge" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.rootTitle}>
         {title}
       </Text>
-      <View style={styles.actions}>{children}</View>
+      <HeaderActions>{children}</HeaderActions>
     </View>
   );
 }
@@ -66,7 +73,7 @@ export function StackHeader({
           </Text>
         )}
       </View>
-      <View style={styles.actions}>{children}</View>
+      <HeaderActions>{children}</HeaderActions>
     </View>
   );
 }
@@ -83,5 +90,6 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.xs, paddingLeft: spacing.xs },
   inset: { paddingLeft: spacing.lg + spacing.xs },
   titles: { flex: 1 },
+  intoGutter: { marginRight: -spacing.md },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackgroundAccessibility } from '@/hooks/common/useOverlay';
 import { sizes, spacing, useAppTheme, type ColorRole } from '@/theme';
 
 const FOOTER_HEIGHT = sizes.primaryButtonHeight + 2 * spacing.md;
@@ -16,13 +17,21 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ edges = ['top', 'bottom'], background = 'background', children }: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const importance = useBackgroundAccessibility();
   const padding = {
     paddingTop: edges.includes('top') ? insets.top : 0,
     paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  return <View style={[styles.fill, padding, { backgroundColor: colors[background] }]}>{children}</View>;
+  return (
+    <View
+      importantForAccessibility={importance}
+      style={[styles.fill, padding, { backgroundColor: colors[background] }]}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** Scrolls the focused field clear of the keyboard, and of the `Footer` when `hasFooter`. */

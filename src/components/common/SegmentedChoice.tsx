@@ -8,6 +8,7 @@ import { radii, sizes, spacing, useAppTheme } from '@/theme';
 
 import { ChoiceRow } from './ChoiceRow';
 import { Icon } from './Icon';
+import { SelectionFill } from './SelectionFill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -66,9 +67,9 @@ export function SegmentedChoice<Value extends string | number>({
               styles.segment,
               isIconOnly ? styles.iconSegment : styles.labelSegment,
               index > 0 && { borderLeftWidth: 1, borderColor: colors.outline },
-              isSelected && { backgroundColor: colors.secondaryContainer },
             ]}
           >
+            <SelectionFill isSelected={isSelected} color="secondaryContainer" />
             {option.icon && <Icon icon={option.icon} size={sizes.iconSizeMedium} color={content} />}
             {!isIconOnly && (
               <Text variant="labelLarge" color={content} isCentered style={styles.label}>

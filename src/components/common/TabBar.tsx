@@ -7,10 +7,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBackgroundAccessibility } from '@/hooks/common/useOverlay';
 import { t } from '@/i18n';
 import { radii, sizes, spacing, useAppTheme } from '@/theme';
 
 import { Icon } from './Icon';
+import { SelectionFill } from './SelectionFill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,9 +29,11 @@ const MAX_LABEL_SCALE = 1.2;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useAppTheme();
+  const importance = useBackgroundAccessibility();
   return (
     <View
       role="tablist"
+      importantForAccessibility={importance}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, backgroundColor: colors.cardBackground, borderColor: colors.outlineVariant },
@@ -53,10 +57,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={selectTab}
             style={styles.tab}
           >
-            <View
-              collapsable={false}
-              style={[styles.indicator, isSelected && { backgroundColor: colors.secondaryContainer }]}
-            >
+            <View style={styles.indicator}>
+              <SelectionFill isSelected={isSelected} color="secondaryContainer" style={styles.pill} />
               <Icon icon={icon} color={isSelected ? 'onSecondaryContainer' : 'onSurfaceVariant'} />
             </View>
             <Text
@@ -90,6 +92,6 @@ const styles = StyleSheet.create({
     height: spacing.xxl,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.thumbnail,
   },
+  pill: { borderRadius: radii.thumbnail },
 });

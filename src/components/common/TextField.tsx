@@ -5,7 +5,7 @@ import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-nativ
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import { radii, spacing, typography, useAppTheme, type ColorRole } from '@/theme';
+import { radii, sizes, spacing, typography, useAppTheme, type ColorRole } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -57,7 +57,11 @@ export function TextField({
         right={trailingElement}
         outlineStyle={styles.outline}
         maxFontSizeMultiplier={2}
-        style={[{ backgroundColor: colors[background] }, style]}
+        style={[
+          inputProps.multiline ? styles.multiline : styles.singleLine,
+          { backgroundColor: colors[background] },
+          style,
+        ]}
         {...inputProps}
       />
       <FieldMessage error={error} hint={hint} />
@@ -109,6 +113,8 @@ export function FormTextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
+  singleLine: { height: sizes.inputHeight },
+  multiline: { lineHeight: typography.bodyLarge.lineHeight },
   outline: { borderRadius: radii.input },
   counter: { fontSize: typography.bodySmall.fontSize },
   message: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { radii, sizes, useCategoryColors } from '@/theme';
+import { durationsMs, radii, sizes, useCategoryColors } from '@/theme';
 
 import { PageImage, PartThumbnail, type ThumbnailPart } from './PartThumbnail';
 
@@ -20,6 +21,9 @@ const LANDSCAPE_POSES = [
   { x: -1, y: -26, degrees: -5 },
 ];
 
+const FAN_OUT = { from: { transform: [{ translateX: 0 }, { translateY: 0 }, { rotate: '0deg' }] } };
+const FADE_IN = { from: { opacity: 0 } };
+
 interface ThumbnailFanProps {
   parts: readonly ThumbnailPart[];
   categoryColor?: string | null;
@@ -28,6 +32,7 @@ interface ThumbnailFanProps {
 /** Fans out a record's first pages on the category's color, with the first one in front. */
 export function ThumbnailFan({ parts, categoryColor }: ThumbnailFanProps): ReactElement {
   const { container } = useCategoryColors(categoryColor);
+  const isMotionReduced = useReducedMotion();
   const thumbnails = parts.flatMap((part) => part.thumbnail ?? []).slice(0, MAX_PAGE_COUNT);
   const [front] = thumbnails;
   if (!front || thumbnails.length === 1) {
@@ -46,14 +51,16 @@ export function ThumbnailFan({ parts, categoryColor }: ThumbnailFanProps): React
       {poses.map(({ x, y, degrees }, index) => {
         const thumbnail = thumbnails[index];
         const transform = [{ translateX: x }, { translateY: y }, { rotate: `${degrees}deg` }];
+        const animation = {
+          animationName: isMotionReduced ? FADE_IN : FAN_OUT,
+          animationDuration: durationsMs.long,
+          animationTimingFunction: 'ease-out',
+        } as const;
         return (
           thumbnail && (
-            <PageImage
-              key={index}
-              thumbnail={thumbnail}
-              bounds={PAGE_BOUNDS}
-              style={[styles.page, { zIndex: MAX_PAGE_COUNT - index, transform }]}
-            />
+            <Animated.View key={index} style={[styles.page, { zIndex: MAX_PAGE_COUNT - index, transform }, animation]}>
+              <PageImage thumbnail={thumbnail} bounds={PAGE_BOUNDS} />
+            </Animated.View>
           )
         );
       })}

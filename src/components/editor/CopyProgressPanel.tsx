@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Footer, ProgressBar, Text } from '@/components/common';
+import { Card, ProgressBar, Text } from '@/components/common';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useHasLoadingDelayElapsed } from '@/hooks/common/useHasLoadingDelayElapsed';
@@ -24,22 +24,20 @@ export function CopyProgressPanel({ operation, progress }: CopyProgressPanelProp
 
   if (!isVisible) return null;
   return (
-    <Footer>
-      <Card style={styles.card}>
-        <Text variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">
-          {title}
-        </Text>
-        <ProgressBar label={title} fraction={fraction} />
-        <View style={styles.figures}>
-          <Text color="onSurfaceVariant">{t('editor.progress.position', { fileNumber, fileCount })}</Text>
-          <Text color="onSurfaceVariant">{formatPercent(fraction)}</Text>
-        </View>
-      </Card>
-    </Footer>
+    <Card style={styles.card}>
+      <Text variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">
+        {title}
+      </Text>
+      <ProgressBar label={title} fraction={fraction} />
+      <View style={styles.figures}>
+        <Text color="onSurfaceVariant">{t('editor.progress.position', { fileNumber, fileCount })}</Text>
+        <Text color="onSurfaceVariant">{formatPercent(fraction)}</Text>
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.lg },
+  card: { gap: spacing.sm, margin: spacing.lg, marginTop: spacing.sm, padding: spacing.lg },
   figures: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -17,7 +17,7 @@ import { durationsMs, spacing } from '@/theme';
 
 import { CopyProgressPanel } from './CopyProgressPanel';
 import { EditorFields } from './EditorFields';
-import { ImportNotice } from './ImportNotice';
+import { DeniedAccessNotice, RefusedFilesNotice } from './ImportNotices';
 import { PartRow } from './PartRow';
 import { PartSheet } from './PartSheet';
 import { PartSources } from './PartSources';
@@ -47,7 +47,7 @@ export function RecordEditor({ openedDraft }: { openedDraft: Draft }): ReactElem
         <Button size="small" label={t('common.save')} loading={isSaving} onPress={() => editor.save(scrollToFields)} />
       </StackHeader>
       {saveError && (
-        <View style={styles.saveError}>
+        <View style={styles.pinned}>
           <Notice tone="error" title={t('editor.saveFailed')} message={getErrorMessage(saveError)} />
         </View>
       )}
@@ -77,13 +77,19 @@ export function RecordEditor({ openedDraft }: { openedDraft: Draft }): ReactElem
           ListHeaderComponent={<EditorFields editor={editor} />}
           ListFooterComponent={
             <View style={styles.sources}>
+              <DeniedAccessNotice partImport={partImport} />
               <PartSources disabled={partImport.isBusy} onPick={partImport.pickParts} onAddText={startNewText} />
               <Footnote icon={ShieldCheck} text={t('editor.footnote')} />
             </View>
           }
         />
       </View>
-      <ImportNotice partImport={partImport} />
+      {/* Pinned, because the parts that were added push the sources off screen. */}
+      {partImport.errors.length > 0 && (
+        <View style={styles.pinned}>
+          <RefusedFilesNotice errors={partImport.errors} onDismiss={partImport.dismissErrors} />
+        </View>
+      )}
       {partImport.progress && <CopyProgressPanel operation="adding" progress={partImport.progress} />}
       {saveProgress && <CopyProgressPanel operation="saving" progress={saveProgress} />}
       {openPart && (
@@ -106,7 +112,7 @@ export function RecordEditor({ openedDraft }: { openedDraft: Draft }): ReactElem
 const styles = StyleSheet.create({
   form: { flex: 1 },
   inert: { pointerEvents: 'none' },
-  saveError: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  pinned: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   content: { padding: spacing.lg, paddingTop: spacing.md },
-  sources: { gap: spacing.lg + spacing.xs, paddingTop: spacing.md },
+  sources: { gap: spacing.lg, paddingTop: spacing.md },
 });

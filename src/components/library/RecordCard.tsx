@@ -15,22 +15,24 @@ import { IndexBadge } from './IndexBadge';
 export const RECORD_CARD_HEIGHT = sizes.thumbnailLarge.height + 2 * spacing.sm;
 
 /** The window width, divided by the font scale, below which the fan leaves too little room for the text. */
-const MIN_WIDTH_FOR_FAN = 310;
+const MIN_WIDTH_FOR_FAN = 330;
+const LONG_TITLE_LENGTH = 32;
 
 function RecordCardContent({ record }: { record: RecordSummary }): ReactElement {
   const { id, title, category, previews, partCount, indexStatus, nextReminder, isConflictCopy } = record;
   const { width, fontScale } = useWindowDimensions();
+  const hasFan = width / fontScale >= MIN_WIDTH_FOR_FAN;
 
   return (
     <Card onPress={() => router.navigate(`/record/${id}`)} style={styles.card}>
-      {width / fontScale >= MIN_WIDTH_FOR_FAN ? (
+      {hasFan ? (
         <ThumbnailFan parts={previews} categoryColor={category?.color} />
       ) : (
         <PartThumbnail size="medium" part={previews[0]} categoryColor={category?.color} />
       )}
       <View style={styles.details}>
         <View style={styles.heading}>
-          <Text variant="titleLarge" numberOfLines={2}>
+          <Text variant={title.length > LONG_TITLE_LENGTH || !hasFan ? 'titleMedium' : 'titleLarge'} numberOfLines={3}>
             {title}
           </Text>
           {isConflictCopy && <StatusLine icon={GitCompareArrows} label={t('library.conflictCopy')} color="warning" />}

@@ -44,7 +44,6 @@ export function RecordList({ filter }: { filter: LibraryFilter }): ReactElement 
   return (
     <FlashList
       ref={listRef}
-      testID="record-list"
       data={records}
       renderItem={renderRecord}
       keyExtractor={getRecordKey}

@@ -20,6 +20,7 @@ import { PartGallery } from './PartGallery';
 import { PartProblems } from './PartProblems';
 import { RecordFooter } from './RecordFooter';
 import { RecordHeading } from './RecordHeading';
+import { RecordNote } from './RecordNote';
 
 /** How far the category's color continues above the content, to fill the gap when iOS overscrolls. */
 const OVERSCROLL_HEIGHT = 1000;
@@ -28,10 +29,11 @@ export function RecordView({ record, actions }: { record: RecordDetail; actions:
   const insets = useSafeAreaInsets();
   const tint = { backgroundColor: useCategoryColors(record.category?.color).container };
   const hasParts = record.parts.length > 0;
+  const note = record.note.trim();
 
   return (
     <Screen edges={['bottom']}>
-      <View style={[tint, { paddingTop: insets.top }]}>
+      <View style={[tint, { paddingTop: insets.top }, !hasParts && styles.roundedBottom]}>
         <StackHeader>
           <IconButton
             icon={Pencil}
@@ -47,9 +49,11 @@ export function RecordView({ record, actions }: { record: RecordDetail; actions:
         </StackHeader>
       </View>
       <ScrollView>
-        <View style={[styles.hero, tint]}>
-          {hasParts && <PartGallery record={record} onRetry={actions.retryPart} />}
-        </View>
+        {hasParts && (
+          <View style={[styles.hero, styles.roundedBottom, tint]}>
+            <PartGallery record={record} onRetry={actions.retryPart} />
+          </View>
+        )}
         <View style={styles.content}>
           <RecordHeading record={record} />
           {record.isConflictCopy && (
@@ -62,6 +66,7 @@ export function RecordView({ record, actions }: { record: RecordDetail; actions:
             />
           )}
           <PartProblems parts={record.parts} />
+          {note !== '' && <RecordNote note={note} />}
           <RecordReminders record={record} />
           <SharedCopies recordId={record.id} />
         </View>
@@ -77,8 +82,7 @@ const styles = StyleSheet.create({
     marginTop: -OVERSCROLL_HEIGHT,
     paddingTop: OVERSCROLL_HEIGHT,
     paddingBottom: spacing.sm,
-    borderBottomLeftRadius: radii.sheet,
-    borderBottomRightRadius: radii.sheet,
   },
+  roundedBottom: { borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.lg + spacing.xs },
 });

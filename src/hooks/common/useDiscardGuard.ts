@@ -7,14 +7,14 @@ import { getDiscardDialogText, type ConfirmDialogProps } from '@/components/comm
 
 interface DiscardGuard {
   dialogProps: ConfirmDialogProps;
-  /** Completes the navigation that the dialog holds back, without calling `onDiscard`. */
+  /** Completes the navigation that the dialog holds back. */
   resumeNavigation(): void;
   /** Runs `navigate` with the guard switched off, for use after a save. */
   leaveWithoutAsking(navigate: () => void): void;
 }
 
 /** Asks for confirmation before any navigation removes the screen while `isDirty`. */
-export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): DiscardGuard {
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -46,10 +46,7 @@ export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): Disca
       ...getDiscardDialogText(),
       isDestructive: true,
       onCancel: () => setBlockedAction(null),
-      onConfirm: () => {
-        onDiscard?.();
-        resumeNavigation();
-      },
+      onConfirm: resumeNavigation,
     },
   };
 }

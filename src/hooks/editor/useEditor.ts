@@ -41,7 +41,8 @@ export function useEditor(openedDraft: Draft): Editor {
 
   // The form and the import are ahead of the stored draft while their writes are in flight.
   const isDirty = form.formState.isDirty || partImport.progress !== null || liveDraft.draft.hasChanges;
-  const guard = useDiscardGuard(isDirty, () => void drafts.discardDraft(id).catch(showErrorToast));
+  const guard = useDiscardGuard(isDirty);
+  const discarding = useMutation({ mutationFn: () => drafts.discardDraft(id), onError: showErrorToast });
 
   const saving = useMutation({
     async mutationFn(values: RecordFormValues) {
@@ -81,6 +82,9 @@ export function useEditor(openedDraft: Draft): Editor {
       ...guard.dialogProps,
       // A running save cannot be discarded; it closes the editor itself.
       isVisible: guard.dialogProps.isVisible && !isSaving,
+      // Discarding waits for a running import. Until it ends, Add would reopen this draft.
+      isBusy: discarding.isPending,
+      onConfirm: () => discarding.mutate(undefined, { onSuccess: guard.resumeNavigation }),
       alternative: { label: t('editor.finishLater'), onPress: guard.resumeNavigation },
     },
   };

@@ -78,7 +78,7 @@ test('an edit returns to the record, which shows the change', async () => {
   await pressByLabel('Save');
 
   expect(await screen.findByText('Flat 5C')).toBeOnTheScreen();
-  expect(screen.queryByText('Home')).toBeNull();
+  expect(screen.queryByText('Home')).not.toBeOnTheScreen();
   await pressByLabel('Back');
   expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
 });
@@ -96,7 +96,7 @@ describe('closing the editor', () => {
     const app = await renderFilledEditor();
     router.back();
     await pressByLabel('Keep editing');
-    await waitFor(() => expect(screen.queryByText('Discard changes?')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen());
     expect(app.getPathname()).toBe('/editor');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lease');
   });
@@ -109,7 +109,7 @@ describe('closing the editor', () => {
 
     await screen.findByText('No records yet');
     await waitFor(async () => expect(await app.adapters.files.getFileSize(draft!.parts[0]!.uri)).toBeNull());
-    await waitFor(() => expect(screen.queryByText('Finish your draft')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Finish your draft')).not.toBeOnTheScreen());
   });
 
   test('Finish later leaves a notice in Library', async () => {

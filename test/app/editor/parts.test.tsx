@@ -151,7 +151,7 @@ test('a slow copy shows its progress until it ends', async () => {
   } finally {
     finishCopy();
   }
-  await waitFor(() => expect(screen.queryByText(/^Adding/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Adding/)).not.toBeOnTheScreen());
 });
 
 describe('denied camera access', () => {

@@ -73,5 +73,5 @@ test('closing the sheet with a typed name asks before discarding it', async () =
   await screen.findByText('7/40');
   await pressByLabel('Cancel');
   await pressByLabel('Discard');
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
 });

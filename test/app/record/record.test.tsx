@@ -38,7 +38,7 @@ describe('index status', () => {
 
     await pressByLabel('Retry photo.jpg');
     expect(await screen.findByText('Done')).toBeOnTheScreen();
-    expect(screen.queryByText('Failed')).toBeNull();
+    expect(screen.queryByText('Failed')).not.toBeOnTheScreen();
   });
 
   test('a photo without text says so', async () => {
@@ -99,7 +99,7 @@ describe('sharing', () => {
 
   test('Watermarked copy is not offered without an image or PDF', async () => {
     await renderRecord({ files: [createTextFile('Rent')] });
-    expect(screen.queryByLabelText('Watermarked copy')).toBeNull();
+    expect(screen.queryByLabelText('Watermarked copy')).not.toBeOnTheScreen();
   });
 });
 
@@ -132,7 +132,7 @@ describe('deleting', () => {
     const { app, record } = await renderRecord({});
     await pressByLabel('Delete');
     await pressByLabel('Cancel');
-    await waitFor(() => expect(screen.queryByText('Delete this record?')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Delete this record?')).not.toBeOnTheScreen());
     expect(await app.services.records.getRecord(record.id)).not.toBeNull();
   });
 
@@ -156,7 +156,7 @@ test('keeping a conflict copy removes its mark', async () => {
   const { app, record } = await renderRecord({});
   await app.services.records.changeRecord(record.id, () => ({ isConflictCopy: true }));
   await pressByLabel('Keep this copy');
-  await waitFor(() => expect(screen.queryByText('Conflict copy')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Conflict copy')).not.toBeOnTheScreen());
 });
 
 test('a long note expands on request', async () => {
