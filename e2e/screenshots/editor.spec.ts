@@ -62,3 +62,16 @@ test('editor', async ({ app, page, capture }) => {
   await expect(page.getByText('File 2 of 4')).toBeVisible();
   await capture('editor-saving');
 });
+
+test('editor that has not opened', async ({ app, page, capture }) => {
+  await app.open({
+    url: '/editor',
+    beforeRender: ({ services }) => void (services.drafts.openNewDraft = () => new Promise(() => {})),
+  });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await capture('editor-loading');
+
+  await app.navigate('/editor?recordId=deleted');
+  await expect(page.getByText('This record has been deleted.')).toBeVisible();
+  await capture('editor-error');
+});

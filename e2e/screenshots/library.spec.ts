@@ -61,4 +61,11 @@ test('empty library', async ({ app, page, capture }) => {
   await app.navigate('/categories');
   await expect(page.getByText('No categories yet')).toBeVisible();
   await capture('categories-empty');
+
+  await app.evaluate(({ services }) => {
+    services.categories.listCategories = () => Promise.reject(new Error());
+    services.context.events.emit('categoriesChanged');
+  });
+  await expect(page.getByText('Couldn’t load your categories')).toBeVisible();
+  await capture('categories-error');
 });

@@ -53,6 +53,7 @@ test('record detail', async ({ app, page, capture }) => {
   await expect(page.getByText('Record archived')).toBeVisible();
   await capture('record-no-parts');
 
+  await expect(page.getByText('Record archived')).toBeHidden();
   await openRecord('deleted');
   await expect(page.getByText('Record not found')).toBeVisible();
   await capture('record-not-found');

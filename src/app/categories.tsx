@@ -34,7 +34,7 @@ export default function CategoriesScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title={t('categories.title')} />
-      {categories?.length === 0 ? (
+      {categories?.length === 0 && !error ? (
         <EmptyState icon={Tags} title={t('categories.empty.title')} message={t('categories.empty.message')} />
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
@@ -42,7 +42,7 @@ export default function CategoriesScreen(): ReactElement {
           {error && (
             <ErrorState title={t('categories.loadFailed')} message={getErrorMessage(error)} onRetry={refetch} />
           )}
-          {categories && (
+          {categories && !error && (
             <>
               <CardGroup dividerInset={spacing.lg + CATEGORY_TILE_SIZE + spacing.md}>
                 {categories.map((category) => (

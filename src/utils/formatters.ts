@@ -15,7 +15,7 @@ export interface Formatters {
   /** "March 2027". */
   formatMonth(date: DateInput): string;
   formatTime(date: DateInput): string;
-  /** Decimal units, as the phones' own storage screens use. */
+  /** Decimal units, as the phones' own storage screens use, after a no-break space. */
   formatByteSize(byteCount: number): string;
   formatPercent(fraction: number): string;
 }
@@ -45,7 +45,7 @@ export function createFormatters(system: Pick<System, 'getLocale' | 'getTime'>):
         value /= 1000;
         unitIndex += 1;
       }
-      return `${formatNumber(value, { maximumFractionDigits: value < 10 ? 1 : 0 })} ${BYTE_UNITS[unitIndex]}`;
+      return `${formatNumber(value, { maximumFractionDigits: value < 10 ? 1 : 0 })}\u00a0${BYTE_UNITS[unitIndex]}`;
     },
   };
 }

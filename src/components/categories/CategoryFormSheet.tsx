@@ -7,7 +7,7 @@ import { MAX_CATEGORY_NAME_LENGTH } from '@/forms/categoryForm';
 import { useCategoryForm } from '@/hooks/categories/useCategoryForm';
 import { t } from '@/i18n';
 import { CATEGORY_COLORS, type Category, type CategoryColor } from '@/services/records/types';
-import { spacing, useCategoryColors } from '@/theme';
+import { spacing, useAppTheme, useCategoryColors } from '@/theme';
 
 interface CategoryFormSheetProps {
   /** The category to edit; without one, the sheet creates a category. */
@@ -18,9 +18,11 @@ interface CategoryFormSheetProps {
 
 function CategorySwatch({ color, ...props }: { color: CategoryColor; isSelected: boolean; onPress(): void }) {
   const { container, onContainer } = useCategoryColors(color);
+  // The dark containers are hard to tell apart at this size, so a swatch always shows the lighter color.
+  const [fill, check] = useAppTheme().dark ? [onContainer, container] : [container, onContainer];
   return (
     <View style={styles.swatch}>
-      <ColorSwatch color={container} checkColor={onContainer} label={t(`categories.colors.${color}`)} {...props} />
+      <ColorSwatch color={fill} checkColor={check} label={t(`categories.colors.${color}`)} {...props} />
     </View>
   );
 }

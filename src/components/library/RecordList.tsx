@@ -3,7 +3,7 @@ import { useScrollToTop } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Tag from 'lucide-react-native/icons/tag';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState, ErrorState, SkeletonList } from '@/components/common';
 import { useLibraryRecords } from '@/hooks/library/useLibraryRecords';
@@ -29,7 +29,11 @@ export function RecordList({ filter }: { filter: LibraryFilter }): ReactElement 
   );
 
   if (!records)
-    return <View style={styles.content}>{errorState ?? <SkeletonList rowHeight={RECORD_CARD_HEIGHT} />}</View>;
+    return (
+      <ScrollView contentContainerStyle={styles.content}>
+        {errorState ?? <SkeletonList rowHeight={RECORD_CARD_HEIGHT} />}
+      </ScrollView>
+    );
   if (records.length === 0) {
     return (
       <View style={styles.empty}>

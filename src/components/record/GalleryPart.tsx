@@ -38,10 +38,12 @@ function FilePlaceholder({ part, height }: { part: Part; height: number }): Reac
 
 /** The badge on the page: what is wrong with the part, or else the length of a PDF. */
 function PageBadge({ part }: { part: Part }): ReactElement | null {
+  // Pages stay white in the dark theme, so the page count needs a dark fill in both.
+  const countTone = useAppTheme().dark ? 'neutral' : 'inverse';
   if (part.isFileMissing) return <Badge tone="error" icon={FileX} label={t('record.missing')} />;
   if (part.indexState === 'failed') return <IndexBadge status="failed" />;
   if (part.kind !== 'pdf' || !part.pageCount) return null;
-  return <Badge tone="inverse" label={t('common.pageCount', { count: part.pageCount })} />;
+  return <Badge tone={countTone} label={t('common.pageCount', { count: part.pageCount })} />;
 }
 
 function PartStatus({ part, onRetry }: Pick<GalleryPartProps, 'part' | 'onRetry'>): ReactElement {

@@ -34,7 +34,7 @@ test('a double tap on Save creates one record and one screen', async () => {
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
 
-  await screen.findByText('Record saved');
+  await screen.findByLabelText('Edit');
   await pressByLabel('Back');
   expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/');

@@ -1,0 +1,85 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { BottomSheet, HighlightedText, Screen, SegmentedChoice, Text } from '@/components/common';
+import { AdaptersContext } from '@/device/AdaptersContext';
+import * as largeTextModule from '@/hooks/common/useIsLargeText';
+import { ThemeProvider } from '@/theme';
+
+import { createTestAdapters } from '../../support/createTestAdapters';
+
+async function renderThemed(element: ReactElement) {
+  const adapters = await createTestAdapters();
+  function Providers({ children }: PropsWithChildren) {
+    return (
+      <AdaptersContext value={adapters}>
+        <ThemeProvider>{children}</ThemeProvider>
+      </AdaptersContext>
+    );
+  }
+  render(element, { wrapper: Providers });
+  return adapters.fakes;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([false, true])('a segmented choice is a radio group with a haptic (large text: %s)', async (isLargeText) => {
+  jest.spyOn(largeTextModule, 'useIsLargeText').mockReturnValue(isLargeText);
+  const onChange = jest.fn();
+  const options = [
+    { value: 1, label: '1 day' },
+    { value: 7, label: '7 days' },
+  ];
+  const fakes = await renderThemed(<SegmentedChoice label="Alert" value={1} options={options} onChange={onChange} />);
+
+  expect(screen.getByRole('radio', { name: '1 day' })).toBeChecked();
+  fireEvent.press(screen.getByRole('radio', { name: '7 days' }));
+  expect(onChange).toHaveBeenCalledWith(7);
+  expect(fakes.system.haptics).toEqual(['selection']);
+});
+
+test('highlighted text marks its ranges and keeps the text between them', async () => {
+  await renderThemed(
+    <HighlightedText
+      text="rent and deposit due"
+      ranges={[
+        { start: 0, end: 4 },
+        { start: 9, end: 16 },
+      ]}
+    />,
+  );
+  expect(screen.getByText('rent and deposit due')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('highlight').map((element) => element.props.children)).toEqual(['rent', 'deposit']);
+});
+
+describe('a sheet on Android', () => {
+  function ScreenWithSheet() {
+    const [isVisible, setIsVisible] = useState(true);
+    return (
+      <Screen>
+        <Text>Behind the sheet</Text>
+        <BottomSheet isVisible={isVisible} title="Options" onDismiss={() => setIsVisible(false)} />
+      </Screen>
+    );
+  }
+
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+
+  test('hides the screen behind it from screen readers', async () => {
+    await renderThemed(<ScreenWithSheet />);
+    await screen.findByText('Options');
+    expect(screen.queryByText('Behind the sheet')).not.toBeOnTheScreen();
+  });
+
+  test('closes on the back button, which then does not navigate', async () => {
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await renderThemed(<ScreenWithSheet />);
+    await screen.findByText('Options');
+
+    const handleBack = listenerSpy.mock.lastCall![1] as () => boolean;
+    expect(handleBack()).toBe(true);
+    expect(await screen.findByText('Behind the sheet')).toBeOnTheScreen();
+    expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+  });
+});
