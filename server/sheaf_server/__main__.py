@@ -9,12 +9,11 @@ import uvicorn
 from alembic import command as alembic_command
 from alembic.config import Config
 from pydantic import ValidationError
-from sqlalchemy.ext.asyncio import async_sessionmaker
 from uvicorn.config import LOGGING_CONFIG
 
 from sheaf_server.accounts import repository as account_repository
 from sheaf_server.api import serialize_openapi
-from sheaf_server.database import create_database_engine
+from sheaf_server.database import Database
 from sheaf_server.settings import DatabaseSettings, Settings
 
 PROJECT_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -41,10 +40,10 @@ def run_server(arguments: argparse.Namespace) -> None:
 
 
 async def replace_sync_epochs() -> None:
-    engine = create_database_engine(DatabaseSettings())
-    async with async_sessionmaker(engine).begin() as session:
+    database = Database(DatabaseSettings())
+    async with database.begin() as session:
         account_count = await account_repository.replace_sync_epochs(session)
-    await engine.dispose()
+    await database.close()
     print(f"Replaced the syncEpoch of {account_count} account(s).")
 
 

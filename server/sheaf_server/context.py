@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
+from sheaf_server.database import Database
 from sheaf_server.mail.mailer import Mailer
 from sheaf_server.settings import Settings
 from sheaf_server.sync.listener import AccountListener
@@ -18,7 +18,7 @@ class Context:
     """Services open short transactions on `database`, so none spans a transfer or an SMTP call."""
 
     settings: Settings
-    database: async_sessionmaker[AsyncSession]
+    database: Database
     storage: PartStorage
     mailer: Mailer
     listener: AccountListener

@@ -19,6 +19,6 @@ class Health(Schema):
 @router.get("/health")
 async def get_health(context: ContextDependency) -> Health:
     """Succeeds when the database answers a query on a migrated table."""
-    async with context.database() as session:
+    async with context.database.begin() as session:
         await session.execute(select(Account.id).limit(1))
     return Health(status="ok")

@@ -5,11 +5,10 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from sheaf_server.api import create_api
 from sheaf_server.context import Context
-from sheaf_server.database import create_database_engine
+from sheaf_server.database import Database
 from sheaf_server.jobs import create_scheduler
 from sheaf_server.mail.mailer import Mailer, SmtpMailer
 from sheaf_server.settings import Settings
@@ -20,10 +19,9 @@ from sheaf_server.sync.storage import PartStorage
 def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(_: FastAPI) -> AsyncIterator[dict[str, Context]]:
-        engine = create_database_engine(settings)
         context = Context(
             settings=settings,
-            database=async_sessionmaker(engine, expire_on_commit=False),
+            database=Database(settings),
             storage=PartStorage(settings.storage_directory),
             mailer=mailer,
             listener=AccountListener(settings),
@@ -36,7 +34,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
                 yield {"context": context}
         finally:
             scheduler.shutdown()
-            await engine.dispose()
+            await context.database.close()
 
     app = create_api(manage_resources)
     if settings.cors_origins:

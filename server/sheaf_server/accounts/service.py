@@ -38,7 +38,7 @@ async def remove_account_data(context: Context, account_id: UUID) -> None:
 
 
 async def finish_account_deletions(context: Context) -> None:
-    async with context.database() as session:
+    async with context.database.begin() as session:
         account_ids = await repository.list_deleted_account_ids(session)
     for account_id in account_ids:
         await remove_account_data(context, account_id)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Interval, case, delete, func, select, type_coerce, update
+from sqlalchemy import Interval, bindparam, case, delete, func, select, type_coerce, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +14,16 @@ from sheaf_server.models import Account, DeviceSession, RateLimitCounter, SignIn
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 COUNTER_TIME_LEFT = type_coerce(RateLimitCounter.expires_at - func.now(), Interval)
+# Built once, because every request runs it.
+LIVE_SESSION_QUERY = (
+    select(Account, DeviceSession.last_used_at < func.now() - SESSION_RENEWAL_INTERVAL)
+    .join(DeviceSession)
+    .where(
+        DeviceSession.id == bindparam("session_id"),
+        DeviceSession.last_used_at > func.now() - SESSION_IDLE_TIMEOUT,
+        Account.email.is_not(None),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -82,15 +92,7 @@ async def create_device_session(session: AsyncSession, account_id: UUID) -> UUID
 
 async def find_and_renew_principal(session: AsyncSession, session_id: UUID) -> Principal | None:
     """Look up a live device session. Its idle timeout restarts, with at most one write a day."""
-    result = await session.execute(
-        select(Account, DeviceSession.last_used_at < func.now() - SESSION_RENEWAL_INTERVAL)
-        .join(DeviceSession)
-        .where(
-            DeviceSession.id == session_id,
-            DeviceSession.last_used_at > func.now() - SESSION_IDLE_TIMEOUT,
-            Account.email.is_not(None),
-        )
-    )
+    result = await session.execute(LIVE_SESSION_QUERY, {"session_id": session_id})
     row = result.one_or_none()
     if row is None:
         return None

@@ -32,7 +32,7 @@ async def store_part(
     context: Context, account_id: UUID, upload: PartUpload, chunks: AsyncIterable[bytes]
 ) -> None:
     """Store `chunks` durably. Repeating an upload is harmless, and repairs a damaged file."""
-    async with context.database() as session:
+    async with context.database.begin() as session:
         await check_upload_allowed(context, session, account_id, upload)
 
     async with context.storage.receive_file(account_id, chunks) as file:
@@ -93,7 +93,7 @@ async def find_missing_part_ids(
 
 
 async def get_part_path(context: Context, account_id: UUID, part_id: UUID) -> Path:
-    async with context.database() as session:
+    async with context.database.begin() as session:
         if not await find_held_parts(context, session, account_id, [part_id]):
             raise ApiError(ErrorCode.NOT_FOUND, f"Part {part_id} is not stored.")
     return context.storage.get_path(account_id, part_id)

@@ -48,7 +48,7 @@ async def push_version(context: Context, account_id: UUID, version: RecordVersio
 
 
 async def get_change_page(context: Context, account_id: UUID, since: int, limit: int) -> ChangePage:
-    async with context.database() as session:
+    async with context.database.begin() as session:
         records = await repository.list_changed_records(
             session, account_id, since, limit, MAX_PAGE_BYTES
         )

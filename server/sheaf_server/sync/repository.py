@@ -2,9 +2,10 @@
 
 from collections.abc import Collection, Sequence
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -54,25 +55,39 @@ async def replace_part_references(
     return released_part_ids
 
 
-async def list_changed_records(
-    session: AsyncSession, account_id: UUID, since: int, max_count: int, max_bytes: int
-) -> Sequence[Record]:
-    """Return the changes after `since`, ending with the one that crosses `max_bytes`."""
+@cache  # Building the aliased subquery takes longer than running it.
+def build_change_page_query() -> Select[Record]:
     preceding_bytes = (
         func.sum(Record.size_bytes).over(order_by=Record.change_sequence) - Record.size_bytes
     )
     candidates = (
         select(Record, preceding_bytes.label("preceding_bytes"))
-        .where(Record.account_id == account_id, Record.change_sequence > since)
+        .where(
+            Record.account_id == bindparam("account_id"),
+            Record.change_sequence > bindparam("since"),
+        )
         .order_by(Record.change_sequence)
-        .limit(max_count)
+        .limit(bindparam("max_count"))
         .subquery()
     )
-    records = await session.scalars(
+    return (
         select(aliased(Record, candidates))
-        .where(candidates.c.preceding_bytes < max_bytes)
+        .where(candidates.c.preceding_bytes < bindparam("max_bytes"))
         .order_by(candidates.c.change_sequence)
     )
+
+
+async def list_changed_records(
+    session: AsyncSession, account_id: UUID, since: int, max_count: int, max_bytes: int
+) -> Sequence[Record]:
+    """Return the changes after `since`, ending with the one that crosses `max_bytes`."""
+    parameters = {
+        "account_id": account_id,
+        "since": since,
+        "max_count": max_count,
+        "max_bytes": max_bytes,
+    }
+    records = await session.scalars(build_change_page_query(), parameters)
     return records.all()
 
 
