@@ -17,6 +17,8 @@ from sheaf_server.errors import ApiError, ErrorCode
 from sheaf_server.request_body import iterate_body, read_body
 from sheaf_server.sync.schemas import RecordVersion
 
+# Each write is handed to a thread, which costs more than a small write itself.
+WRITE_BUFFER_BYTES = 512 * 1024
 MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
 # The largest content plus an edit history of 400,000 entries: ten edits a day for a century.
 MAX_RECORD_BYTES = 16 * 1024 * 1024
@@ -37,15 +39,17 @@ async def iterate_multipart_file(request: Request, size_bytes: int) -> AsyncIter
         detail = "Content-Type must be multipart/form-data with a boundary."
         raise ApiError(ErrorCode.MALFORMED_BODY, detail)
 
-    file_chunks: list[bytes] = []
+    buffer = bytearray()
     try:
         parser = MultipartParser(
             options[b"boundary"],
-            {"on_part_data": lambda data, start, end: file_chunks.append(data[start:end])},
+            {"on_part_data": lambda data, start, end: buffer.extend(data[start:end])},
         )
         async for chunk in iterate_body(request, size_bytes + MAX_MULTIPART_OVERHEAD_BYTES):
             parser.write(chunk)
-            yield b"".join(file_chunks)
-            file_chunks.clear()
+            if len(buffer) >= WRITE_BUFFER_BYTES:
+                yield bytes(buffer)
+                buffer.clear()
+        yield bytes(buffer)
     except FormParserError as error:
         raise ApiError(ErrorCode.MALFORMED_BODY, "The multipart body is malformed.") from error
