@@ -4,10 +4,10 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { CardGroup, ConfirmDialog, ListRow, Notice } from '@/components/common';
+import { ROW_TEXT_INSET } from '@/components/settings/rowTextInset';
 import { useDeleteCloudData, useSignOut } from '@/hooks/sync/useAccountActions';
 import { t } from '@/i18n';
 import type { SyncStatus } from '@/services/sync/syncStatus';
-import { sizes, spacing } from '@/theme';
 
 export function SyncAccountSection({ status }: { status: SyncStatus }): ReactElement {
   const signOut = useSignOut(status);
@@ -17,7 +17,7 @@ export function SyncAccountSection({ status }: { status: SyncStatus }): ReactEle
       {deletion.errorMessage !== null && (
         <Notice tone="error" title={t('sync.deleteCloudData.failed')} message={deletion.errorMessage} />
       )}
-      <CardGroup dividerInset={spacing.lg + sizes.iconSize + spacing.md}>
+      <CardGroup dividerInset={ROW_TEXT_INSET}>
         <ListRow icon={Mail} title={t('sync.account')} subtitle={status.email ?? undefined} />
         <ListRow
           icon={LogOut}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog, Icon, ListRow, StatusLine, SwitchRow, Text, Touchable } from '@/components/common';
+import { ROW_TEXT_INSET } from '@/components/settings/rowTextInset';
 import { useServices } from '@/hooks/common/useServices';
 import { useSignOut } from '@/hooks/sync/useAccountActions';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
@@ -80,8 +81,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: -spacing.sm,
     paddingVertical: spacing.xs,
-    // Aligns with the title above.
-    paddingLeft: spacing.lg + sizes.iconSize + spacing.md,
+    paddingLeft: ROW_TEXT_INSET,
     paddingRight: spacing.md,
   },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

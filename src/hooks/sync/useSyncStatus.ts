@@ -7,7 +7,7 @@ export function useSyncStatus(): UseQueryResult<SyncStatus> {
   const { sync } = useServices();
   return useQuery({
     queryKey: ['syncStatus'],
-    queryFn: sync.getStatus,
+    queryFn: () => sync.getStatus(),
     meta: { invalidatedBy: ['syncStatusChanged', 'recordsChanged', 'foreground'] },
   });
 }

@@ -69,8 +69,12 @@ export function createFakeSyncServer(): FakeSyncServer {
     if (codes.get(email) !== body.code) return createErrorResponse(400, 'invalid_code');
     codes.delete(email);
     const account = state.accountsByEmail.get(email) ?? {
-      ...{ id: randomUUID(), email, syncEpoch: randomUUID(), changeSequence: 0 },
-      ...{ records: new Map(), parts: new Map() },
+      id: randomUUID(),
+      email,
+      syncEpoch: randomUUID(),
+      changeSequence: 0,
+      records: new Map(),
+      parts: new Map(),
     };
     const result: SignInResult = { token: randomUUID(), accountId: account.id, email, syncEpoch: account.syncEpoch };
     state.accountsByEmail.set(email, account);
