@@ -14,7 +14,7 @@ test('viewer with matches', async ({ app, page, capture }) => {
     await expect(page.getByRole('button', { name: 'Next match' })).toBeVisible();
   }
 
-  await openSample('lease', 'page=3&query=deposit');
+  await openSample('lease', 'page=3&query=garden');
   await expect(page.getByText('Page 3 of 3')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Page 2' }).locator('img')).toBeAttached();
   await capture('viewer-pdf');
@@ -29,7 +29,7 @@ test('viewer with matches', async ({ app, page, capture }) => {
   await capture('viewer-share');
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await openSample('receipt', 'query=warranty');
+  await openSample('receipt', 'query=receipt');
   await expect(page.getByTestId('image-slice').filter({ visible: true })).toBeVisible();
   await capture('viewer-image');
 
@@ -103,6 +103,8 @@ test('viewer with every kind of part', async ({ app, page, capture }) => {
       .click();
     await expect(content).toBeAttached();
     await expect(page.getByRole('radio')).toHaveCount(0);
+    // The browser defers the slices below the viewport, and the capture waits for every image.
+    await page.evaluate(() => Array.from(document.images, (image) => (image.loading = 'eager')));
     await capture(name);
   }
 

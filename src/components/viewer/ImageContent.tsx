@@ -30,11 +30,24 @@ function getFrameStyle({ x, y, width, height }: Rectangle): ImageStyle {
 
 function Highlight({ rectangle, isCurrent }: { rectangle: Rectangle; isCurrent: boolean }): ReactElement {
   const { colors } = useAppTheme();
+  const frameStyle = getFrameStyle(rectangle);
   return (
-    <View testID={isCurrent ? 'current-image-highlight' : 'image-highlight'} style={getFrameStyle(rectangle)}>
-      <View style={[styles.marker, styles.fill, { backgroundColor: colors.searchHighlight }]} />
-      {isCurrent && <View style={[styles.marker, styles.outline, { borderColor: colors.onTertiaryFixedVariant }]} />}
-    </View>
+    <>
+      <View testID={isCurrent ? 'current-image-highlight' : 'image-highlight'} style={[frameStyle, styles.tint]}>
+        <View style={[styles.marker, { backgroundColor: colors.searchHighlight }]} />
+      </View>
+      {isCurrent && (
+        <View style={frameStyle}>
+          <View
+            style={[
+              styles.marker,
+              styles.outline,
+              { borderColor: colors.onTertiaryFixedVariant, outlineColor: colors.searchHighlight },
+            ]}
+          />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -82,6 +95,8 @@ export function ImageContent({ part, position, onSwipe, onError }: ImageContentP
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute', inset: -spacing.xxs, borderRadius: radii.page / 2 },
-  fill: { opacity: 0.45 },
-  outline: { borderWidth: 1 },
+  // Multiplying keeps the ink black. Android 9 and older ignore the blend mode, and the opacity keeps the word legible.
+  tint: { mixBlendMode: 'multiply', opacity: 0.65 },
+  // A dark line inside a light one shows on any paper.
+  outline: { borderWidth: 1, outlineWidth: 1, outlineStyle: 'solid' },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HighlightedText, Icon, IconButton, Text, Touchable } from '@/components/common';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import type { ViewerPosition } from '@/hooks/viewer/useViewerPosition';
+import type { MatchStep, ViewerPosition } from '@/hooks/viewer/useViewerPosition';
 import { t } from '@/i18n';
 import type { Excerpt } from '@/services/search/types';
 import { radii, sizes, spacing, typography, useAppTheme } from '@/theme';
@@ -15,15 +15,24 @@ const EXCERPT_LINE_COUNT = 2;
 /** The lead-in that leaves room for the match within the lines shown. */
 const MAX_LEAD_LENGTH = 32;
 
-function shortenLead({ text, ranges }: Excerpt): Excerpt {
-  const matchStart = ranges[0]?.start ?? 0;
-  if (matchStart <= MAX_LEAD_LENGTH) return { text, ranges };
-  const spaceIndex = text.indexOf(' ', matchStart - MAX_LEAD_LENGTH);
-  const cutIndex = spaceIndex >= 0 && spaceIndex < matchStart ? spaceIndex + 1 : matchStart;
+function replaceLead({ text, ranges }: Excerpt, length: number, lead: string): Excerpt {
+  const distance = lead.length - length;
   return {
-    text: `…${text.slice(cutIndex)}`,
-    ranges: ranges.map(({ start, end }) => ({ start: start - cutIndex + 1, end: end - cutIndex + 1 })),
+    text: lead + text.slice(length),
+    ranges: ranges.map(({ start, end }) => ({ start: start + distance, end: end + distance })),
   };
+}
+
+function shortenLead(excerpt: Excerpt): Excerpt {
+  const matchStart = excerpt.ranges[0]?.start ?? 0;
+  if (matchStart <= MAX_LEAD_LENGTH) return excerpt;
+  const spaceIndex = excerpt.text.indexOf(' ', matchStart - MAX_LEAD_LENGTH);
+  return replaceLead(excerpt, spaceIndex >= 0 && spaceIndex < matchStart ? spaceIndex + 1 : matchStart, '…');
+}
+
+/** Names the excerpt's page once the user has scrolled away from it. */
+function formatExcerpt({ excerpt, page }: MatchStep, shownPage: number): Excerpt {
+  return replaceLead(shortenLead(excerpt), 0, page === shownPage ? '' : t('viewer.matches.excerptPrefix', { page }));
 }
 
 interface MatchBarProps {
@@ -46,12 +55,12 @@ export function MatchBar({ query, position, hasExcerpt }: MatchBarProps): ReactE
   return (
     <View style={[styles.bar, { backgroundColor: colors.surfaceContainerHigh }]}>
       {hasExcerpt && (
-        <Touchable
-          accessibilityHint={t('viewer.pageLabel', { page: step.page })}
-          onPress={() => goToStep(stepIndex)}
-          style={[styles.excerpt, { borderColor: colors.outlineVariant }]}
-        >
-          <HighlightedText {...shortenLead(step.excerpt)} numberOfLines={EXCERPT_LINE_COUNT} style={{ minHeight }} />
+        <Touchable onPress={() => goToStep(stepIndex)} style={[styles.excerpt, { borderColor: colors.outlineVariant }]}>
+          <HighlightedText
+            {...formatExcerpt(step, position.page)}
+            numberOfLines={EXCERPT_LINE_COUNT}
+            style={{ minHeight }}
+          />
         </Touchable>
       )}
       <View style={styles.controls}>

@@ -12,6 +12,8 @@ import { STRIP_TILE_WIDTH, StripTile } from './StripTile';
 
 /** The label shares a row with the strip. */
 const MAX_LABEL_SCALE = 1.4;
+/** FlatList renders the tiles before its initial index only after a scroll, which a short list never has. */
+const MIN_INITIAL_SCROLL_INDEX = 24;
 
 interface PageStripProps {
   parts: Part[];
@@ -35,7 +37,7 @@ export function PageStrip({ parts, part, position, onSelectPart }: PageStripProp
   );
   const partIndex = parts.indexOf(part);
   const selectedIndex = partIndex + Math.min(page, pageCount) - 1;
-  const [initialIndex] = useState(Math.max(0, selectedIndex - 2));
+  const [initialIndex] = useState(selectedIndex < MIN_INITIAL_SCROLL_INDEX ? 0 : selectedIndex - 2);
 
   useEffect(() => {
     const offset = Math.max(0, (selectedIndex + 0.5) * STRIP_TILE_WIDTH - listWidth / 2);

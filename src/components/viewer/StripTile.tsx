@@ -8,6 +8,8 @@ import type { Part } from '@/services/records/types';
 import { radii, sizes, spacing, useAppTheme } from '@/theme';
 
 const PAGE_BOUNDS = { width: sizes.thumbnailSmall.width, height: sizes.thumbnailSmall.height + spacing.sm };
+/** A longer page is cropped, since it would shrink to a line. */
+const MAX_PAGE_RATIO = 2;
 const RING_WIDTH = spacing.xxs;
 const RING_INSET = 2 * (RING_WIDTH + spacing.xxs);
 
@@ -34,7 +36,11 @@ export function StripTile({ part, page, isPage, isSelected, onPress }: StripTile
     >
       <View style={[styles.ring, isSelected && { borderColor: colors.primary }]}>
         {thumbnail ? (
-          <PageImage thumbnail={thumbnail} bounds={PAGE_BOUNDS} style={!isSelected && styles.dimmed} />
+          <PageImage
+            thumbnail={{ ...thumbnail, height: Math.min(thumbnail.height, thumbnail.width * MAX_PAGE_RATIO) }}
+            bounds={PAGE_BOUNDS}
+            style={!isSelected && styles.dimmed}
+          />
         ) : (
           <View style={[styles.placeholder, { backgroundColor: colors.surfaceContainerHigh }]}>
             {isPage ? (

@@ -5,6 +5,7 @@ export const viewer = {
   choosePart: 'Go to part',
   matches: {
     position: 'Match {{position}} of {{count}}',
+    excerptPrefix: 'Page {{page}}: ',
     previous: 'Previous match',
     next: 'Next match',
   },

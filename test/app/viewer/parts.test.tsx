@@ -80,7 +80,7 @@ describe('audio', () => {
 
   test('pauses when the app locks', async () => {
     const { fakes, services } = await openViewer([recording]);
-    await services.lock.setEnabled(true);
+    await services.lock.setEnabled(true, 'Confirm');
     fireEvent.press(await screen.findByLabelText('Play'));
     await waitFor(() => expect(fakes.views.audio.isPlaying).toBe(true));
     fakes.authenticator.result = 'failed';

@@ -91,3 +91,21 @@ test('a rotation that reads only slightly better does not replace the upright te
   const part = await indexImage(library, await loadDocument());
   expect(await readPageText(library, part.id)).toContain('upright');
 });
+
+test('small text is read again enlarged, and the words of both readings are kept', async () => {
+  const library = await openTestLibrary();
+  const createLine = (words: string[], scale: number) => ({
+    text: words.join(' '),
+    words: words.map((text, index) => ({
+      text,
+      frame: { x: index * 100 * scale, y: 60 * scale, width: 80 * scale, height: 17 * scale },
+    })),
+  });
+  library.fakes.recognizer.enqueueResult([createLine(['Total', '73.55', 'paid'], 1)]);
+  library.fakes.recognizer.enqueueResult([createLine(['Total', '13.55', 'paid', 'today'], 2)]);
+  const part = await indexImage(library, await loadDocument());
+  const { text, wordBoxes } = await library.services.indexing.getWordBoxes(part, 1);
+  expect(text).toBe('Total 13.55 paid today\n73.55');
+  expect(wordBoxes?.[1]).toMatchObject({ x: 0.125, y: 0.1 });
+  expect(wordBoxes?.at(-1)).toMatchObject({ x: 0.125, y: 0.1, start: 23, end: 28 });
+});
