@@ -20,7 +20,7 @@ test('search', async ({ app, page, capture }) => {
   }
   await captureQuery('', 'Recent', 'recent');
   await captureQuery('lease', 'Title', 'results');
-  await captureQuery('押金', 'Archived', 'archived');
+  await captureQuery('policy number', 'Text in PDF', 'several-words');
   await captureQuery('waranty', 'No exact matches', 'close-only');
   await captureQuery('vaccination', 'Nothing found', 'nothing-found');
 
