@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -17,12 +18,14 @@ export function SyncFailureList({ failures }: { failures: SyncFailure[] }): Reac
     <View>
       <SectionHeader title={t('sync.failures.title')} />
       <CardGroup>
-        {failures.slice(0, MAX_ROW_COUNT).map(({ id, title, error }) => (
+        {failures.slice(0, MAX_ROW_COUNT).map(({ id, title, isLocalRecord, error }) => (
           <ListRow
             key={id}
             leading={<IconTile icon={FileWarning} tone="error" />}
             title={title ?? t('sync.failures.untitled')}
             subtitle={getErrorMessage(error)}
+            hasChevron={isLocalRecord}
+            onPress={isLocalRecord ? () => router.push(`/record/${id}`) : undefined}
           />
         ))}
         {hiddenCount > 0 && (

@@ -18,6 +18,8 @@ export interface SyncFailure {
   revision: string;
   /** Null for a deletion or a version that is invalid. */
   title: string | null;
+  /** True when `id` is a record that can be opened on this phone. */
+  isLocalRecord?: boolean;
   error: unknown;
 }
 

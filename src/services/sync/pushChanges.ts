@@ -84,7 +84,12 @@ async function pushRecord(run: SyncRun, recordId: string, onFraction: FractionLi
       await updateSyncState(database, version, 'error');
       return false;
     }
-    const item = { id: recordId, revision: version.editId, title: version.content?.title ?? null };
+    const item = {
+      id: recordId,
+      revision: version.editId,
+      title: version.content?.title ?? null,
+      isLocalRecord: version.content !== null,
+    };
     const isSent = await isolateFailure(run, item, async () => {
       if (pushCount === MAX_PUSH_COUNT) throw new ServiceError('syncServerFailed');
       await sendVersion(run, version, onFraction);

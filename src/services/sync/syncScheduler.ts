@@ -20,6 +20,7 @@ export function startSyncScheduler(
   const requestSync = () => void runner.requestRun();
   const retrySync = () => void runner.requestRun({ retriesFailures: true });
   const retryTimer = createRetryTimer(retrySync);
+  let wasConnected: boolean | undefined;
   let unsubscribeFromServer: (() => void) | undefined;
 
   function disconnect(): void {
@@ -27,7 +28,7 @@ export function startSyncScheduler(
     unsubscribeFromServer = undefined;
   }
 
-  /** A socket may not survive a change of network or a suspension, and the cause of a backoff may be gone. */
+  /** A socket may not survive a disconnection or a suspension, and the cause of a backoff may be gone. */
   function restart(): void {
     disconnect();
     retryTimer.reset();
@@ -39,7 +40,10 @@ export function startSyncScheduler(
   }
 
   context.events.on('recordsChanged', handleRecordsChanged);
-  const unsubscribeFromConnection = network.subscribeToConnection(() => {
+  const unsubscribeFromConnection = network.subscribeToConnection((isConnected) => {
+    // Android also reports each change in a network's capabilities, which must not end the backoff.
+    if (isConnected === wasConnected) return;
+    wasConnected = isConnected;
     context.events.emit('syncStatusChanged');
     restart();
   });

@@ -1,5 +1,6 @@
 import { createSyncClient, type SyncClient } from '@/api/syncClient';
 import { emailFormSchema } from '@/forms/signInForm';
+import { isSecureUrl } from '@/utils/isSecureUrl';
 
 import type { BackgroundService, ServiceContext } from '../ServiceContext';
 import { hasErrorCode, ServiceError } from '../ServiceError';
@@ -17,7 +18,7 @@ export interface SignInRequest {
 }
 
 export interface SyncService extends BackgroundService {
-  /** False when the build has no usable server address. */
+  /** False when the build has no server address, or a public one without TLS. */
   isAvailable: boolean;
   getStatus(): Promise<SyncStatus>;
   /** Mails a sign-in code. */
@@ -34,7 +35,8 @@ export interface SyncService extends BackgroundService {
 
 export function createSyncService(context: ServiceContext, { indexing }: { indexing: PartIndexer }): SyncService {
   const { network, secrets, system } = context.adapters;
-  const client = system.syncServerUrl ? createSyncClient(network, system.syncServerUrl) : null;
+  const serverUrl = system.syncServerUrl ?? '';
+  const client = isSecureUrl(serverUrl) ? createSyncClient(network, serverUrl) : null;
   const lifetime = new AbortController();
   let scheduler: SyncScheduler | undefined;
 

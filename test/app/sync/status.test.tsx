@@ -67,6 +67,15 @@ test('a refused record is named with its cause, and Retry syncs it', async () =>
   expect(screen.queryByText('Not synced')).toBeNull();
 });
 
+test('a refused record opens from the list', async () => {
+  const { server, first } = await openSyncPair();
+  server.quotaBytes = 0;
+  const { id } = await first.saveRecord({ title: 'Lease', files: [createTextFile('rent')] });
+  const app = await renderApp({ library: first, initialUrl: '/sync' });
+  fireEvent.press(await screen.findByText('Lease'));
+  await waitFor(() => expect(app.getPathname()).toBe(`/record/${id}`));
+});
+
 test('a revoked token leads to sign-in with the address filled in', async () => {
   const { server } = await renderSyncedApp();
   server.revokeTokens();

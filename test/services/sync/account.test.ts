@@ -30,11 +30,14 @@ test('nothing is sent while sync is off', async () => {
   expect([record.syncState, library.network.requests, library.network.openSocketCount]).toEqual(['local', [], 0]);
 });
 
-test('a build without a server address cannot sign in', async () => {
-  const { sync } = (await openTestLibrary()).services;
-  expect(sync.isAvailable).toBe(false);
-  await expect(sync.requestCode(EMAIL)).rejects.toMatchObject({ code: 'syncUnavailable' });
-});
+test.each([undefined, 'http://sync.example.com'])(
+  'a build with the address %s cannot sign in',
+  async (syncServerUrl) => {
+    const { sync } = (await openTestLibrary({ syncServerUrl })).services;
+    expect(sync.isAvailable).toBe(false);
+    await expect(sync.requestCode(EMAIL)).rejects.toMatchObject({ code: 'syncUnavailable' });
+  },
+);
 
 test('signing in uploads the records that were saved before', async () => {
   const server = createFakeSyncServer();
