@@ -20,3 +20,26 @@ export function addMonths(date: string, monthCount: number): string {
 export function countMonthsBetween(start: string, end: string): number {
   return dayjs.utc(end).startOf('month').diff(dayjs.utc(start).startOf('month'), 'month');
 }
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(start: string, end: string): number {
+  return dayjs.utc(end).diff(dayjs.utc(start), 'day');
+}
+
+export function getStartOfMonth(date: string): string {
+  return dayjs.utc(date).startOf('month').format(DATE_FORMAT);
+}
+
+/** Returns every date of the month that contains `date`. */
+export function listDatesOfMonth(date: string): string[] {
+  const start = getStartOfMonth(date);
+  return Array.from({ length: dayjs.utc(date).daysInMonth() }, (_, index) => addDays(start, index));
+}
+
+/** Returns the time at which the phone's clock shows `hour` on `date`, in milliseconds since the epoch. */
+export function getLocalTime(date: string, hour: number): number {
+  return dayjs(date).hour(hour).valueOf();
+}

@@ -1,4 +1,4 @@
-import { addMonths, countMonthsBetween } from '@/utils/calendarDate';
+import { addDays, addMonths, countMonthsBetween } from '@/utils/calendarDate';
 
 import type { Reminder } from './types';
 
@@ -21,4 +21,32 @@ export function getOccurrenceAfter(
 export function getNextDueDate(reminder: Reminder): string | null {
   if (reminder.done) return null;
   return reminder.completedThrough ? getOccurrenceAfter(reminder, reminder.completedThrough) : reminder.dueDate;
+}
+
+/** Returns the occurrence that precedes `occurrenceDate`, or null when that is the first. */
+export function getPreviousOccurrence({ dueDate, repeat }: Reminder, occurrenceDate: string): string | null {
+  if (repeat === 'none' || occurrenceDate <= dueDate) return null;
+  return addMonths(dueDate, countMonthsBetween(dueDate, occurrenceDate) - MONTHS_PER_REPEAT[repeat]);
+}
+
+/** Returns the date that forms and rows show: the next due date, or the last one once the reminder is done. */
+export function getCurrentDueDate(reminder: Reminder): string {
+  return getNextDueDate(reminder) ?? reminder.dueDate;
+}
+
+/** Returns the latest completed occurrence, or null when there is none. */
+export function getLastCompletedDate(reminder: Reminder): string | null {
+  return reminder.done ? reminder.dueDate : reminder.completedThrough;
+}
+
+/**
+ * Returns the recurrence keys of the reminders that can fall on `date`. A reminder's key is the part of its first
+ * due date that repeats: `DD` when monthly, `MM-DD` when yearly, and the whole date otherwise.
+ */
+export function listRecurrenceKeys(date: string): string[] {
+  const month = date.slice(5, 7);
+  const day = date.slice(8);
+  const isEndOfMonth = addDays(date, 1).endsWith('-01');
+  const clampedDays = isEndOfMonth ? ['29', '30', '31'].filter((laterDay) => laterDay > day) : [];
+  return [date, ...[day, ...clampedDays].flatMap((dueDay) => [dueDay, `${month}-${dueDay}`])];
 }

@@ -15,3 +15,10 @@ export interface Reminder {
   /** The latest completed occurrence of a repeating reminder. */
   completedThrough: string | null;
 }
+
+/** A reminder on one of its due dates. */
+export interface Occurrence {
+  recordId: string;
+  reminder: Reminder;
+  date: string;
+}
