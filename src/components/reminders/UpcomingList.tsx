@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, EmptyState } from '@/components/common';
+import { useOccurrences } from '@/hooks/reminders/useOccurrences';
+import { t } from '@/i18n';
+
+import { OccurrenceList } from './OccurrenceList';
+
+export function UpcomingList(): ReactElement {
+  const upcoming = useOccurrences();
+  if (upcoming.occurrences?.length !== 0 || upcoming.error) return <OccurrenceList {...upcoming} />;
+  return (
+    <EmptyState icon={Bell} title={t('reminders.empty.title')} message={t('reminders.empty.message')}>
+      <Button
+        size="large"
+        label={t('reminders.empty.action')}
+        onPress={() => router.navigate('/')}
+        style={styles.action}
+      />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ action: { alignSelf: 'center' } });
