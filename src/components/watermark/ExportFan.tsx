@@ -8,8 +8,8 @@ import { scaleSize, type Size } from '@/utils/geometry';
 const PAGE_SCALE = 0.78;
 /** From the newest page to the oldest. Offsets are in fractions of the frame. */
 const POSES = [
-  { rotate: '-4deg', x: -0.03, y: 0.05 },
-  { rotate: '5deg', x: 0.04, y: -0.05 },
+  { rotate: '-4deg', x: -0.03, y: 0.08 },
+  { rotate: '5deg', x: 0.04, y: -0.08 },
 ];
 
 /** The latest finished pages, read from the files that will be shared. */

@@ -74,6 +74,7 @@ export const watermark = {
     detailCount_one: '1 number on this page',
     detailCount_other: '{{count}} numbers on this page',
     searching: 'Looking for numbers',
+    unknownDetails: 'Numbers on this page',
     noDetails: 'No numbers found',
     noDetailsMessage: 'Drag over anything that you want to hide.',
     searchFailed: 'Couldn’t read this page',

@@ -127,21 +127,24 @@ function normalizeCode(text: string): string {
 
 function containsCode(text: string, code: string, maxErrorCount: number): boolean {
   for (let offset = 0; offset + code.length <= text.length; offset += 1) {
-    const errorCount = [...code].filter((character, index) => character !== text[offset + index]).length;
+    let errorCount = 0;
+    for (let index = 0; index < code.length && errorCount <= maxErrorCount; index += 1) {
+      if (code[index] !== text[offset + index]) errorCount += 1;
+    }
     if (errorCount <= maxErrorCount) return true;
   }
   return false;
 }
 
+function getCodes({ kind, text }: SensitiveDetail): string[] {
+  return kind === 'date' ? getDateKeys(text) : [normalizeCode(text)];
+}
+
 function isContainedIn(detail: SensitiveDetail, other: SensitiveDetail): boolean {
-  if (detail.kind === 'date') {
-    const otherKeys = other.kind === 'date' ? getDateKeys(other.text) : [normalizeCode(other.text)];
-    return getDateKeys(detail.text).some((key) => otherKeys.some((otherKey) => otherKey.includes(key)));
-  }
-  if (other.kind === 'date') return false;
   // The typeface of machine-readable lines is often misread, so one wrong character is allowed there.
   const maxErrorCount = other.kind === 'machineLine' ? 1 : 0;
-  return containsCode(normalizeCode(other.text), normalizeCode(detail.text), maxErrorCount);
+  const otherCodes = getCodes(other);
+  return getCodes(detail).some((code) => otherCodes.some((otherCode) => containsCode(otherCode, code, maxErrorCount)));
 }
 
 /** Whether one detail gives away the other: the same number or date in any format, or a line that encodes it. */

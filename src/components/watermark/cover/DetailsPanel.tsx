@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import type { CoverEditing } from '@/hooks/watermark/useCoverEditing';
 import type { LocatedDetail, SensitiveDetails } from '@/hooks/watermark/useSensitiveDetails';
 import { t } from '@/i18n';
-import { spacing } from '@/theme';
+import { radii, spacing, useAppTheme } from '@/theme';
 
 import { Panel } from '../Panel';
 
@@ -38,6 +38,7 @@ function DetailRow({ detail, editing }: { detail: LocatedDetail; editing: CoverE
 
 /** Pinned, so that it is seen however far the list has scrolled. */
 function RepeatsOffer({ repeats, onCover }: { repeats: LocatedDetail[]; onCover(): void }): ReactElement {
+  const { colors } = useAppTheme();
   const count = repeats.length;
   const title = t('watermark.cover.repeats', { count });
   const locations = repeats.map(({ kind, source }) =>
@@ -45,20 +46,20 @@ function RepeatsOffer({ repeats, onCover }: { repeats: LocatedDetail[]; onCover(
   );
   useAnnouncement(title);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.offer, { backgroundColor: colors.warningContainer }]}>
       <View style={styles.fill}>
-        <Text variant="labelLarge" color="warning">
+        <Text variant="labelLarge" color="onWarningContainer">
           {title}
         </Text>
-        <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+        <Text variant="bodySmall" color="onWarningContainer" numberOfLines={2}>
           {[...new Set(locations)].join(', ')}
         </Text>
       </View>
       <Button
         size="small"
         variant="tonal"
-        background="warningContainer"
-        color="onWarningContainer"
+        background="warning"
+        color="onWarning"
         label={t('watermark.cover.coverRepeats', { count })}
         onPress={onCover}
         style={styles.toggle}
@@ -69,6 +70,7 @@ function RepeatsOffer({ repeats, onCover }: { repeats: LocatedDetail[]; onCover(
 
 function getTitle({ status, details }: SensitiveDetails): string {
   if (status === 'pending') return t('watermark.cover.searching');
+  if (status === 'error') return t('watermark.cover.unknownDetails');
   if (details.length === 0) return t('watermark.cover.noDetails');
   return t('watermark.cover.detailCount', { count: details.length });
 }
@@ -138,5 +140,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   toggle: { maxWidth: '55%', paddingHorizontal: spacing.md },
+  offer: { marginHorizontal: -spacing.md, paddingHorizontal: spacing.md, borderRadius: radii.thumbnail },
   message: { paddingVertical: spacing.sm },
 });

@@ -12,6 +12,11 @@ export const LUMINANCE_WEIGHTS = [0.299, 0.587, 0.114] as const;
 const MIN_DIFFERENCE = 0.33;
 /** Below this difference, opacity rises to make up for it. */
 const FULL_DIFFERENCE = 0.55;
+/**
+ * No channel of the ink is further than this from the page. Text recognition thresholds each channel on its own,
+ * and takes a fully saturated mark on white paper for print.
+ */
+const MAX_CHANNEL_DIFFERENCE = 0.75;
 const COUNTERPART_BLEND = 0.75;
 
 type Channels = ArrayLike<number>;
@@ -41,6 +46,9 @@ export function createInkPicker(
     const isChosenVisible = Math.abs(pageLuminance - chosenLuminance) >= MIN_DIFFERENCE;
     const difference = Math.abs(pageLuminance - (isChosenVisible ? chosenLuminance : counterpartLuminance));
     const gain = Math.max(1, FULL_DIFFERENCE / Math.max(difference, MIN_DIFFERENCE));
-    return Float32Array.of(...(isChosenVisible ? chosen : counterpart), Math.min(1, opacity * gain));
+    const channels = (isChosenVisible ? chosen : counterpart).map((channel) =>
+      Math.max(pageLuminance - MAX_CHANNEL_DIFFERENCE, Math.min(pageLuminance + MAX_CHANNEL_DIFFERENCE, channel)),
+    );
+    return Float32Array.of(...channels, Math.min(1, opacity * gain));
   };
 }

@@ -6,8 +6,9 @@ import type { Rectangle, Size } from '@/utils/geometry';
 
 import { expandRedaction } from '../redactions';
 import type { MarkStyle } from '../types';
-import { drawMark } from './drawMark';
-import { LUMINANCE_WEIGHTS } from './ink';
+import { getLuminance, LUMINANCE_WEIGHTS } from './ink';
+import { createLuminanceMap } from './luminanceMap';
+import { createMarkPainter, getPageSizeInEm } from './markPainter';
 import { withResources } from './skiaResources';
 
 const GRAY_ROW = [...LUMINANCE_WEIGHTS, 0, 0];
@@ -18,6 +19,18 @@ export interface PageContent {
   /** The size of the original from which `image` was scaled. */
   sourceSize: Size;
   redactions: Rectangle[];
+}
+
+/** Rounds outward, because a partly covered pixel would keep part of its value. */
+function toWholePixels(box: Rectangle, { width, height }: Size): Rectangle {
+  const x = Math.floor(box.x * width);
+  const y = Math.floor(box.y * height);
+  return {
+    x,
+    y,
+    width: Math.ceil((box.x + box.width) * width) - x,
+    height: Math.ceil((box.y + box.height) * height) - y,
+  };
 }
 
 /**
@@ -31,37 +44,49 @@ export function recordPage(
   style: MarkStyle,
   size: Size,
 ): SkPicture {
-  const { Skia, FilterMode, MipmapMode } = skia;
+  const { Skia, ClipOp, FilterMode, MipmapMode } = skia;
   const imageSize = { width: image.width(), height: image.height() };
   const boxes = redactions.map((box) => expandRedaction(box, sourceSize, imageSize));
+  const boxColor = Skia.Color(tokens.watermark.redactionColor);
   const getBounds = ({ width, height }: Size) => Skia.XYWHRect(0, 0, width, height);
 
   return withResources((track) => {
     const imagePaint = track(Skia.Paint());
     if (style.isGrayscale) imagePaint.setColorFilter(track(Skia.ColorFilter.MakeMatrix(GRAYSCALE_MATRIX)));
-    const boxPaint = track(Skia.Paint());
-    boxPaint.setColor(Skia.Color(tokens.watermark.redactionColor));
 
-    function drawContent(canvas: SkCanvas, target: Size, isSmooth = false): void {
+    function drawImage(canvas: SkCanvas, target: Size, isSmooth: boolean): void {
       const filter = isSmooth ? FilterMode.Linear : FilterMode.Nearest;
       const mipmap = isSmooth ? MipmapMode.Linear : MipmapMode.None;
       canvas.drawImageRectOptions(image, getBounds(imageSize), getBounds(target), filter, mipmap, imagePaint);
-      for (const box of boxes) {
-        // Whole pixels, rounded outward: a partly covered pixel would keep part of its value.
-        const left = Math.floor(box.x * target.width);
-        const top = Math.floor(box.y * target.height);
-        const right = Math.ceil((box.x + box.width) * target.width);
-        const bottom = Math.ceil((box.y + box.height) * target.height);
-        canvas.drawRect(Skia.XYWHRect(left, top, right - left, bottom - top), boxPaint);
-      }
     }
+
+    /** Fills the boxes, then runs `drawOnBoxes` clipped to them. */
+    function drawBoxes(canvas: SkCanvas, target: Size, drawOnBoxes?: () => void): void {
+      if (boxes.length === 0) return;
+      const builder = track(Skia.PathBuilder.Make());
+      for (const box of boxes) builder.addRect(toWholePixels(box, target));
+      canvas.save();
+      canvas.clipPath(track(builder.build()), ClipOp.Intersect, false);
+      canvas.drawColor(boxColor);
+      drawOnBoxes?.();
+      canvas.restore();
+    }
+
+    // The ink must not depend on what a box hides. Smoothing would carry some of it past the edge of the box.
+    const getPageLuminance = createLuminanceMap(skia, getPageSizeInEm(size), (canvas, target) => {
+      drawImage(canvas, target, false);
+      drawBoxes(canvas, target);
+    });
+    const drawMark = createMarkPainter(skia, typography, style, size, track);
 
     const recorder = track(Skia.PictureRecorder());
     const canvas = recorder.beginRecording(getBounds(size));
-    canvas.clipRect(getBounds(size), skia.ClipOp.Intersect, false);
-    // Only the preview scales. The mark samples the content without smoothing, which would reach under the boxes.
-    drawContent(canvas, size, size.width !== imageSize.width);
-    drawMark(skia, typography, canvas, { size, drawContent }, style);
+    canvas.clipRect(getBounds(size), ClipOp.Intersect, false);
+    // Only the preview scales the image.
+    drawImage(canvas, size, size.width !== imageSize.width);
+    drawMark(canvas, getPageLuminance);
+    // A box over one line of text is too thin for the luminance map, so the mark is drawn again for its color.
+    drawBoxes(canvas, size, () => drawMark(canvas, () => getLuminance(boxColor)));
     return recorder.finishRecordingAsPicture();
   });
 }

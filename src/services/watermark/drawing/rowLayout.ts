@@ -15,7 +15,7 @@ const SINE = Math.sin(ANGLE);
 type Range = readonly [min: number, max: number];
 const PITCH_FACTOR: Range = [0.88, 1.12];
 const STRETCH: Range = [0.94, 1.06];
-const TONE: Range = [0.95, 1.15];
+const TONE: Range = [0.93, 1.07];
 const WAVE_AMPLITUDE: Range = [0.1, 0.18];
 const WAVELENGTH: Range = [11, 16];
 /** The row pitch in the tokens is that of a single line of this height. */

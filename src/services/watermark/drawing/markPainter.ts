@@ -6,9 +6,9 @@ import type { Size } from '@/utils/geometry';
 
 import type { MarkStyle } from '../types';
 import { createInkPicker } from './ink';
-import { createLuminanceMap } from './luminanceMap';
+import type { LuminanceMap } from './luminanceMap';
 import { layOutRows, type MarkRow } from './rowLayout';
-import { withResources } from './skiaResources';
+import type { Track } from './skiaResources';
 import { createStamp } from './stamp';
 
 /** The largest distance between two vertices of the mesh, in em. */
@@ -18,38 +18,43 @@ const MAX_ASPECT_RATIO = 1.6;
 /** Bounds the number of rows on a page that is only a sliver. */
 const MAX_PAGE_LENGTH_IN_EM = 1500;
 
-interface MarkedPage {
-  size: Size;
-  /** Draws what lies under the mark, at any size. */
-  drawContent(canvas: SkCanvas, size: Size): void;
-}
-
 function getEmPixels({ width, height }: Size): number {
   const emPixels = Math.min(width, height * MAX_ASPECT_RATIO) * tokens.watermark.fontSizeToPageWidthRatio;
   return Math.max(emPixels, Math.max(width, height) / MAX_PAGE_LENGTH_IN_EM);
 }
 
+/** Returns the size of the page in em of the mark's text. */
+export function getPageSizeInEm(size: Size): Size {
+  const emPixels = getEmPixels(size);
+  return { width: size.width / emPixels, height: size.height / emPixels };
+}
+
 /**
- * Draws each row as a mesh with the label as its texture. The vertices bend the row into its wave, and their
+ * Returns a function that draws the mark on a page of `size` pixels, until `track` disposes of its resources.
+ * Each row is a mesh with the label as its texture. The vertices bend the row into its wave, and their
  * colors follow the page beneath them, so that one row can cross white paper and a dark photo.
  */
-export function drawMark(
+export function createMarkPainter(
   skia: SkiaApi,
   typography: Typography,
-  canvas: SkCanvas,
-  { size, drawContent }: MarkedPage,
   style: MarkStyle,
-): void {
+  size: Size,
+  track: Track,
+): (canvas: SkCanvas, getPageLuminance: LuminanceMap) => void {
   const { Skia, BlendMode, FilterMode, MipmapMode, TileMode, VertexMode } = skia;
   const emPixels = getEmPixels(size);
-  const page = { width: size.width / emPixels, height: size.height / emPixels };
-  const getPageLuminance = createLuminanceMap(skia, page, drawContent);
   const pickInk = createInkPicker(skia, style.color);
   const stamp = createStamp(skia, typography, style.label, emPixels);
-  const texelsPerEm = { x: stamp.image.width() / stamp.width, y: stamp.image.height() / stamp.height };
+  const texture = track(stamp.image);
+  const texelsPerEm = { x: texture.width() / stamp.width, y: texture.height() / stamp.height };
+  const rows = layOutRows(getPageSizeInEm(size), stamp, style);
   const stripCount = Math.ceil(stamp.height / MESH_STEP);
+  const paint = track(Skia.Paint());
+  paint.setShader(
+    track(texture.makeShaderOptions(TileMode.Repeat, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)),
+  );
 
-  function createStrip(row: MarkRow, stripIndex: number): SkVertices {
+  function createStrip(row: MarkRow, stripIndex: number, getPageLuminance: LuminanceMap): SkVertices {
     const positions: SkPoint[] = [];
     const texels: SkPoint[] = [];
     const colors: SkColor[] = [];
@@ -65,16 +70,11 @@ export function drawMark(
     return Skia.MakeVertices(VertexMode.TriangleStrip, positions, texels, colors);
   }
 
-  withResources((track) => {
-    const paint = track(Skia.Paint());
-    const texture = track(stamp.image);
-    paint.setShader(
-      track(texture.makeShaderOptions(TileMode.Repeat, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)),
-    );
-    for (const row of layOutRows(page, stamp, style)) {
+  return (canvas, getPageLuminance) => {
+    for (const row of rows) {
       for (let stripIndex = 0; stripIndex < stripCount; stripIndex += 1) {
-        canvas.drawVertices(track(createStrip(row, stripIndex)), BlendMode.Modulate, paint);
+        canvas.drawVertices(track(createStrip(row, stripIndex, getPageLuminance)), BlendMode.Modulate, paint);
       }
     }
-  });
+  };
 }
