@@ -4,7 +4,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import { radii, sizes, spacing, useAppTheme } from '@/theme';
+import { radii, sizes, spacing, useAppTheme, type ColorRole } from '@/theme';
 
 import { BottomSheet } from './BottomSheet';
 import { ChoiceRow } from './ChoiceRow';
@@ -19,6 +19,8 @@ interface PickerFieldProps extends PropsWithChildren {
   valueText: string;
   onPress(): void;
   icon?: LucideIcon;
+  /** The color behind the field, which the label needs to interrupt the outline. */
+  background?: ColorRole;
   error?: string;
 }
 
@@ -28,6 +30,7 @@ export function PickerField({
   valueText,
   onPress,
   icon = ChevronDown,
+  background = 'background',
   error,
   children,
 }: PickerFieldProps): ReactElement {
@@ -53,7 +56,7 @@ export function PickerField({
         variant="bodySmall"
         color={error ? 'error' : 'onSurfaceVariant'}
         maxFontSizeMultiplier={1.5}
-        style={[styles.label, { backgroundColor: colors.background }]}
+        style={[styles.label, { backgroundColor: colors[background] }]}
       >
         {label}
       </Text>
