@@ -83,7 +83,11 @@ export const createRecordTables = `
     next_due_date TEXT, -- Derived; NULL when nothing is due.
     PRIMARY KEY (record_id, id)
   ) STRICT;
-  CREATE INDEX reminder_by_date ON reminder (next_due_date);
+  CREATE INDEX reminder_by_date ON reminder (next_due_date, record_id, id);
+  -- The part of the due date that every occurrence shares: DD, MM-DD or YYYY-MM-DD.
+  CREATE INDEX reminder_by_recurrence ON reminder (
+    substr(due_date, CASE repeat WHEN 'monthly' THEN 9 WHEN 'yearly' THEN 6 ELSE 1 END), next_due_date, record_id, id
+  );
 
   CREATE TABLE draft (
     id TEXT PRIMARY KEY,
