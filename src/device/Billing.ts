@@ -15,6 +15,11 @@ export interface StoreEntitlement {
   source: (typeof ENTITLEMENT_SOURCES)[number];
 }
 
+/** The build has no app store, so no retry can succeed. */
+export class BillingUnavailableError extends Error {
+  override name = 'BillingUnavailableError';
+}
+
 /** An app store. Every method rejects when the store is unreachable or refuses. */
 export interface Billing {
   getProducts(): Promise<Product[]>;

@@ -1,7 +1,7 @@
-import type { Billing } from '../Billing';
+import { BillingUnavailableError, type Billing } from '../Billing';
 
 async function rejectStoreRequest(): Promise<never> {
-  throw new Error('This build has no Billing implementation for an app store.');
+  throw new BillingUnavailableError('This build has no Billing implementation for an app store.');
 }
 
 /** The Billing of a build without an app store: it sells nothing and grants nothing. */

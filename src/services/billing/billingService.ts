@@ -1,6 +1,6 @@
 import { countRecords } from '@/db/repositories/recordRepository';
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
-import type { ProductId, StoreEntitlement } from '@/device/Billing';
+import { BillingUnavailableError, type ProductId, type StoreEntitlement } from '@/device/Billing';
 import { logError } from '@/utils/logError';
 
 import type { BackgroundService, ServiceContext } from '../ServiceContext';
@@ -20,6 +20,7 @@ export interface BillingService extends BackgroundService {
   /** Returns the stored entitlement, without asking the store. */
   getStatus(): Promise<AccessStatus>;
   getPlans(): Promise<Plan[]>;
+  /** While a purchase is in progress, returns its outcome and starts no other. */
   purchase(id: ProductId): Promise<PurchaseOutcome>;
   /** Only grants: a lapse is detected by `refreshEntitlement`. */
   restore(): Promise<RestoreOutcome>;
@@ -29,7 +30,7 @@ export interface BillingService extends BackgroundService {
 
 function rejectWith(code: ServiceErrorCode): (cause: unknown) => never {
   return (cause) => {
-    throw new ServiceError(code, {}, { cause });
+    throw new ServiceError(cause instanceof BillingUnavailableError ? 'storeNotConnected' : code, {}, { cause });
   };
 }
 
@@ -37,6 +38,7 @@ export function createBillingService({ adapters, database, events }: ServiceCont
   const { billing, system } = adapters;
   /** Incremented by whatever makes the answer to an earlier refresh obsolete. */
   let revision = 0;
+  let currentPurchase: Promise<PurchaseOutcome> | null = null;
   let unsubscribe: (() => void) | undefined;
 
   async function saveEntitlement({ fullAccess, source }: StoreEntitlement): Promise<void> {
@@ -60,8 +62,17 @@ export function createBillingService({ adapters, database, events }: ServiceCont
     refreshEntitlement().catch((error: unknown) => logError('Storing the entitlement', error));
   }
 
+  async function runPurchase(id: ProductId): Promise<PurchaseOutcome> {
+    const result = await billing.purchase(id).catch(rejectWith('purchaseFailed'));
+    if (result === 'cancelled') return 'cancelled';
+    if (!result.fullAccess) return 'pending';
+    await saveEntitlement(result);
+    return 'purchased';
+  }
+
   return {
     refreshEntitlement,
+    purchase: (id) => (currentPurchase ??= runPurchase(id).finally(() => (currentPurchase = null))),
 
     async getStatus() {
       const entitlement = await readSetting(database, entitlementSetting);
@@ -72,14 +83,6 @@ export function createBillingService({ adapters, database, events }: ServiceCont
       const products = await billing.getProducts().catch(rejectWith('pricesUnavailable'));
       if (products.length === 0) throw new ServiceError('pricesUnavailable');
       return createPlans(products);
-    },
-
-    async purchase(id) {
-      const result = await billing.purchase(id).catch(rejectWith('purchaseFailed'));
-      if (result === 'cancelled') return 'cancelled';
-      if (!result.fullAccess) return 'pending';
-      await saveEntitlement(result);
-      return 'purchased';
     },
 
     async restore() {
