@@ -8,7 +8,9 @@ import type { Thumbnail } from '@/services/records/types';
 import { radii, spacing, useAppTheme } from '@/theme';
 
 const MIN_HEIGHT = 124;
-const MAX_FAN_HEIGHT = 240;
+const MAX_HEIGHT = 300;
+/** Keeps the spread pages clear of the close button. */
+const MAX_FAN_HEIGHT_TO_WIDTH_RATIO = 0.52;
 
 /** From back to front, in fractions of the fan's height. `index` is the thumbnail that takes the pose. */
 const POSES = [
@@ -29,13 +31,14 @@ function arrangeThumbnails(thumbnails: Thumbnail[]): Thumbnail[] {
 export function PaywallHero(): ReactElement {
   const { colors } = useAppTheme();
   const { records } = useLibraryRecords({ type: 'all' });
-  const [height, setHeight] = useState(MIN_HEIGHT);
-  const fanHeight = Math.min(height - spacing.lg, MAX_FAN_HEIGHT);
+  const [fanHeight, setFanHeight] = useState(MIN_HEIGHT - spacing.xl);
   const thumbnails = arrangeThumbnails(records?.flatMap((record) => record.previews[0]?.thumbnail ?? []) ?? []);
 
   return (
     <View
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setFanHeight(Math.min(layout.height - spacing.xl, layout.width * MAX_FAN_HEIGHT_TO_WIDTH_RATIO))
+      }
       style={[styles.hero, { backgroundColor: colors.secondaryContainer }]}
     >
       {records && thumbnails.length === 0 && (
@@ -61,9 +64,10 @@ const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     minHeight: MIN_HEIGHT,
+    maxHeight: MAX_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
   },

@@ -3,7 +3,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Footer, IconButton, Screen, Text } from '@/components/common';
+import { Footer, IconButton, Screen, StackHeader, Text } from '@/components/common';
+import { useIsCompact } from '@/hooks/paywall/useIsCompact';
 import { t } from '@/i18n';
 import { spacing, useAppTheme } from '@/theme';
 import { goBack } from '@/utils/goBack';
@@ -19,6 +20,22 @@ interface PaywallLayoutProps extends PropsWithChildren {
 export function PaywallLayout({ title, subtitle, footer, children }: PaywallLayoutProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+
+  if (isCompact) {
+    return (
+      <Screen>
+        <StackHeader navigationIcon="close" title={title} />
+        <ScrollView contentContainerStyle={[styles.body, styles.compactBody]}>
+          <Text color="onSurfaceVariant" style={styles.titles}>
+            {subtitle}
+          </Text>
+          {children}
+        </ScrollView>
+        <Footer>{footer}</Footer>
+      </Screen>
+    );
+  }
   return (
     <Screen edges={['bottom']}>
       <View style={{ height: insets.top, backgroundColor: colors.secondaryContainer }} />
@@ -46,5 +63,6 @@ const styles = StyleSheet.create({
   close: { position: 'absolute', zIndex: 1 },
   scrollContent: { flexGrow: 1 },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  compactBody: { paddingTop: 0 },
   titles: { gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -3,12 +3,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Footnote, Icon, Notice, Text } from '@/components/common';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { Checkout, PaywallReason } from '@/hooks/paywall/useCheckout';
+import { useIsCompact } from '@/hooks/paywall/useIsCompact';
 import { usePlans } from '@/hooks/paywall/usePlans';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -18,9 +18,6 @@ import { sizes, spacing } from '@/theme';
 
 import { PaywallLayout } from './PaywallLayout';
 import { PlanList } from './PlanList';
-
-/** Below this window height, pinning the terms too would leave no room for the plans. */
-const MIN_HEIGHT_FOR_PINNED_TERMS = 700;
 
 function describeUsage(activeCount: number, reason: PaywallReason | null): string {
   const values = { activeCount, activeLimit: FREE_RECORD_LIMIT };
@@ -58,8 +55,7 @@ export function PaywallOffer({ activeCount, reason, checkout }: PaywallOfferProp
   const { submit, isBuying, isRestoring, message, error } = checkout;
   const choice = usePlans();
   const plan = choice.selectedPlan;
-  const isLargeText = useIsLargeText();
-  const areTermsPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_TERMS && !isLargeText;
+  const areTermsPinned = !useIsCompact();
   useAnnouncement(message);
 
   const terms = (

@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
   outlined: { borderWidth: 2, borderRadius: radii.card, paddingHorizontal: spacing.lg - 2 },
   fill: { flex: 1 },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  price: { maxWidth: '45%', alignItems: 'flex-end' },
+  price: { maxWidth: '55%', alignItems: 'flex-end' },
 });

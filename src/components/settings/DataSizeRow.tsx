@@ -14,8 +14,8 @@ import { ROW_TEXT_INSET } from './rowTextInset';
 const KIND_COLORS: Record<DataKind, ColorRole> = {
   image: 'primary',
   pdf: 'tertiaryFixedDim',
-  video: 'error',
-  audio: 'inversePrimary',
+  video: 'inversePrimary',
+  audio: 'onSurface',
   other: 'outline',
 };
 
