@@ -41,7 +41,7 @@ test('sync', async ({ app, page, capture }) => {
   await app.open({ url: '/settings', syncServerUrl: SERVER_URL });
   await app.evaluate((sheaf) => sheaf.saveRecord({ title: 'Apartment lease' }));
   await page.getByRole('switch', { name: 'Cloud sync' }).click();
-  await captureWithText('Sign in with your email', 'email');
+  await captureWithText('Enter your email', 'email');
   await submitEmail('mara@example');
   await captureWithText('Enter an email address', 'email-invalid');
   await submitEmail(EMAIL);

@@ -3,7 +3,7 @@ import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CardGroup, IconTile, ListRow, SectionHeader } from '@/components/common';
+import { CardGroup, Icon, ListRow, SectionHeader } from '@/components/common';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import type { SyncFailure } from '@/services/sync/SyncRun';
@@ -21,7 +21,7 @@ export function SyncFailureList({ failures }: { failures: SyncFailure[] }): Reac
         {failures.slice(0, MAX_ROW_COUNT).map(({ id, title, isLocalRecord, error }) => (
           <ListRow
             key={id}
-            leading={<IconTile icon={FileWarning} tone="error" />}
+            leading={<Icon icon={FileWarning} color="error" />}
             title={title ?? t('sync.failures.untitled')}
             subtitle={getErrorMessage(error)}
             hasChevron={isLocalRecord}

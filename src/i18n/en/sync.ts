@@ -60,7 +60,7 @@ export const sync = {
   signIn: {
     label: 'Sign in',
     title: 'Turn on cloud sync',
-    emailTitle: 'Sign in with your email',
+    emailTitle: 'Enter your email',
     emailMessage: 'Keep your records when you change phones. We’ll send you a code, so there’s no password.',
     emailLabel: 'Email',
     noticeTitle: 'The server can read what you sync',
