@@ -24,8 +24,12 @@ export const createSearchTables = `
   -- The vocabulary. A word is deleted with its last posting.
   CREATE TABLE search_word (
     id INTEGER PRIMARY KEY,
-    word TEXT NOT NULL UNIQUE
+    hash INTEGER NOT NULL,
+    letter_mask INTEGER NOT NULL,
+    word TEXT NOT NULL
   ) STRICT;
+  -- Not on the word: rebalancing an index leaves stale copies of keys in its pages, even with secure_delete.
+  CREATE INDEX search_word_by_hash ON search_word (hash);
 
   CREATE TABLE search_posting (
     word_id INTEGER NOT NULL,

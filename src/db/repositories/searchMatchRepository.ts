@@ -1,11 +1,13 @@
 import type { SqlExecutor } from '@/device/SqliteConnection';
 import type { PageText, PartFile } from '@/services/records/types';
 import { NUMBER_SEPARATORS } from '@/services/search/foldText';
-import type { RecordPosition, SearchField, SearchScope, SearchTerm } from '@/services/search/types';
+import type { Postings, RecordPosition, SearchField, SearchScope, SearchTerm } from '@/services/search/types';
 
 import { buildSql, buildSqlList, joinSql, type SqlFragment } from '../sqlFragment';
 import { parsePageTextRow, type PageTextRow } from './pageTextRepository';
 import { NOTE_ENTRY_NUMBER, TITLE_ENTRY_NUMBER } from './searchEntryRepository';
+
+const MAX_SORTED_CANDIDATE_COUNT = 150;
 
 // The conditions refer to a row of search_record as `found`, and to a row of search_entry as `entry`.
 
@@ -21,7 +23,19 @@ function buildCloseWordList(term: SearchTerm): SqlFragment {
   return buildSqlList(term.closeWords.map((word) => word.id));
 }
 
+function filterPostings(
+  { sequences, numbers }: Postings,
+  isKept: (sequence: number, number: number) => boolean,
+): Postings {
+  const indexes = [...sequences.keys()].filter((index) => isKept(sequences[index]!, numbers[index]!));
+  return { sequences: indexes.map((index) => sequences[index]!), numbers: indexes.map((index) => numbers[index]!) };
+}
+
 function buildTitleCondition(term: SearchTerm): SqlFragment {
+  if (term.postings) {
+    const { sequences } = filterPostings(term.postings, (_, number) => number === TITLE_ENTRY_NUMBER);
+    return buildSql`found.sequence IN ${buildSqlList(sequences)}`;
+  }
   const hasPattern = buildPatternCondition(buildSql`found.title`, term);
   if (term.closeWords.length === 0) return hasPattern;
   return buildSql`${hasPattern} OR found.sequence IN (SELECT record_sequence FROM search_posting
@@ -29,6 +43,11 @@ function buildTitleCondition(term: SearchTerm): SqlFragment {
 }
 
 function buildEntryCondition(term: SearchTerm): SqlFragment {
+  if (term.postings) {
+    const { sequences, numbers } = term.postings;
+    const keys = sequences.map((sequence, index) => `${sequence}/${numbers[index]}`);
+    return buildSql`printf('%d/%d', entry.record_sequence, entry.number) IN ${buildSqlList(keys)}`;
+  }
   const hasPattern = buildPatternCondition(buildSql`entry.text`, term);
   if (term.closeWords.length === 0) return hasPattern;
   return buildSql`${hasPattern} OR EXISTS (SELECT 1 FROM search_posting WHERE word_id IN ${buildCloseWordList(term)}
@@ -44,8 +63,11 @@ function buildContentCondition(term: SearchTerm): SqlFragment {
     AND record_sequence = found.sequence AND entry_number > ${TITLE_ENTRY_NUMBER}) OR ${hasPattern}`;
 }
 
+/** Every candidate contains the terms that have postings. */
 function buildRecordCondition(terms: SearchTerm[]): SqlFragment {
-  const conditions = terms.map((term) => joinSql('OR', [buildTitleCondition(term), buildContentCondition(term)]));
+  const conditions = terms.map((term) =>
+    term.postings ? buildSql`TRUE` : joinSql('OR', [buildTitleCondition(term), buildContentCondition(term)]),
+  );
   return joinSql('AND', conditions);
 }
 
@@ -56,11 +78,17 @@ function buildScopeCondition(scope: SearchScope, terms: SearchTerm[]): SqlFragme
   return buildSql`iif(${isTitleHit}, ${joinSql('AND', terms.map(buildContentCondition))}, ${buildRecordCondition(terms)})`;
 }
 
+function buildCandidateCondition(candidates: number[] | null): SqlFragment {
+  if (!candidates) return buildSql`TRUE`;
+  // The plus sign makes SQLite walk the date index instead of looking up and sorting every candidate.
+  const column = candidates.length > MAX_SORTED_CANDIDATE_COUNT ? buildSql`+sequence` : buildSql`sequence`;
+  return buildSql`${column} IN ${buildSqlList(candidates)}`;
+}
+
 export interface RecordCriteria {
   scope: SearchScope;
   terms: SearchTerm[];
-  /** Records that contain all of these terms are left out. */
-  excludedTerms: SearchTerm[] | null;
+  excludedSequences: number[];
   /** The only records to examine. Null examines all. */
   candidates: number[] | null;
   after: RecordPosition | null;
@@ -69,16 +97,14 @@ export interface RecordCriteria {
 
 /** Returns matching records, newest first. Text is read only until `limit` records have matched. */
 export function selectMatchingRecords(sql: SqlExecutor, criteria: RecordCriteria): Promise<RecordPosition[]> {
-  const { scope, terms, excludedTerms, candidates, after, limit } = criteria;
-  const isCandidate = candidates ? buildSql`sequence IN ${buildSqlList(candidates)}` : buildSql`TRUE`;
+  const { scope, terms, excludedSequences, candidates, after, limit } = criteria;
   const isAfter = after ? buildSql`(created_at, sequence) < (${after.createdAt}, ${after.sequence})` : buildSql`TRUE`;
-  const isExcluded = excludedTerms ? buildRecordCondition(excludedTerms) : buildSql`FALSE`;
   // LIMIT -1 keeps the subquery from being flattened, which would read every candidate's text before sorting.
   const { text, parameters } = buildSql`
     SELECT sequence, created_at AS createdAt
-    FROM (SELECT sequence, created_at, title FROM search_record WHERE ${isCandidate} AND ${isAfter}
+    FROM (SELECT sequence, created_at, title FROM search_record WHERE ${buildCandidateCondition(candidates)} AND ${isAfter}
       ORDER BY created_at DESC, sequence DESC LIMIT -1) AS found
-    WHERE iif(${buildScopeCondition(scope, terms)}, NOT ${isExcluded}, FALSE)
+    WHERE iif(${buildScopeCondition(scope, terms)}, sequence NOT IN ${buildSqlList(excludedSequences)}, FALSE)
     ORDER BY created_at DESC, sequence DESC LIMIT ${limit}`;
   return sql.getRows(text, parameters);
 }
@@ -102,19 +128,23 @@ export async function selectMatchLocations(
   sequences: number[],
   maxCountPerRecord: number,
 ): Promise<MatchLocation[]> {
-  const scores = terms.map(
-    (term) => buildSql`iif(${buildEntryCondition(term)}, iif(${buildTitleCondition(term)}, 1, 2), 0)`,
-  );
+  const sequenceSet = new Set(sequences);
+  const scores = terms
+    .map((term) => ({
+      ...term,
+      postings: term.postings && filterPostings(term.postings, (sequence) => sequenceSet.has(sequence)),
+    }))
+    .map((term) => buildSql`iif(${buildEntryCondition(term)}, iif(${buildTitleCondition(term)}, 1, 2), 0)`);
   const isInScope =
     scope === 'title' ? buildSql`number = ${TITLE_ENTRY_NUMBER}` : buildSql`number > ${TITLE_ENTRY_NUMBER}`;
   const { text, parameters } = buildSql`
     WITH scored AS MATERIALIZED (
-      SELECT found.sequence, number, part_id, page, ${joinSql('+', scores)} AS score
+      SELECT found.sequence, entry.id, ${joinSql('+', scores)} AS score
       FROM search_record AS found CROSS JOIN search_entry AS entry ON record_sequence = found.sequence
       WHERE found.sequence IN ${buildSqlList(sequences)} AND ${isInScope}),
     best AS (
-      SELECT sequence, number, part_id, min(page) AS page FROM scored
-      WHERE (sequence, score) IN (SELECT sequence, max(score) FROM scored GROUP BY sequence)
+      SELECT sequence, number, part_id, min(page) AS page FROM scored CROSS JOIN search_entry USING (id)
+      WHERE score > 0 AND (sequence, score) IN (SELECT sequence, max(score) FROM scored GROUP BY sequence)
       GROUP BY sequence, part_id),
     ranked AS (
       SELECT best.*, record_id, position,

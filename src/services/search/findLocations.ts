@@ -5,20 +5,22 @@ import {
 } from '@/db/repositories/searchMatchRepository';
 import type { SqlExecutor } from '@/device/SqliteConnection';
 
-import { createCandidateFinder } from './createCandidateFinder';
-import { findCloseTerms, type CloseTerms } from './findCloseTerms';
+import { createTermLookup } from './createTermLookup';
+import { createMatchFinder, type MatchFinder } from './matchRanges';
 import type { ParsedQuery } from './parseQuery';
 import type { SearchCursor, SearchPage, SearchScope, SearchTerm } from './types';
+import { addFarSpellings, addNearSpellings } from './widenTerm';
 
 const MAX_CONTENT_HITS_PER_RECORD = 3;
 const SCOPES: SearchScope[] = ['title', 'content'];
 
-/** Each level matches every record that the one before it matches. A record is listed at the first that it matches. */
-const LEVELS = ['asTyped', 'exact', 'near', 'far'] as const;
-type Level = (typeof LEVELS)[number];
+interface Level {
+  terms: SearchTerm[];
+  isCloseMatch: boolean;
+}
 
 export interface RankedLocation extends MatchLocation {
-  terms: SearchTerm[];
+  findMatches: MatchFinder;
   isCloseMatch: boolean;
 }
 
@@ -26,15 +28,25 @@ interface LocationPage extends Omit<SearchPage, 'hits'> {
   locations: RankedLocation[];
 }
 
-/** Returns a function that gives a level's terms. Close words are looked up only when a close level is reached. */
-function createTermResolver(sql: SqlExecutor, query: ParsedQuery): (level: Level) => Promise<SearchTerm[]> {
-  let closeTerms: Promise<CloseTerms[]> | undefined;
-  return async (level) => {
-    if (level === 'asTyped') return [...query.typedNumberTerms, ...query.terms];
-    if (level === 'exact') return query.terms;
-    closeTerms ??= Promise.all(query.terms.map((term) => findCloseTerms(sql, term)));
-    return (await closeTerms).map((terms) => terms[level]);
-  };
+/**
+ * Each level matches every record that the one before it matches, and a record is listed at the first that it matches.
+ * Close spellings are looked up only when their level is reached.
+ */
+function createLevels(sql: SqlExecutor, query: ParsedQuery): ((previousTerms: SearchTerm[]) => Promise<Level>)[] {
+  const createCloseLevel = (addSpellings: typeof addNearSpellings) => async (previousTerms: SearchTerm[]) => ({
+    terms: await Promise.all(previousTerms.map((term) => addSpellings(sql, term))),
+    isCloseMatch: true,
+  });
+  return [
+    async () => ({ terms: [...query.typedNumberTerms, ...query.terms], isCloseMatch: false }),
+    async () => ({ terms: query.terms, isCloseMatch: false }),
+    createCloseLevel(addNearSpellings),
+    createCloseLevel(addFarSpellings),
+  ];
+}
+
+function hasSameTerms(first: SearchTerm[], second: SearchTerm[]): boolean {
+  return first.length === second.length && first.every((term, index) => term === second[index]);
 }
 
 /** Returns one page of locations, ordered by level, then titles before content, then newest first. */
@@ -44,27 +56,31 @@ export async function findLocations(
   cursor: SearchCursor | null,
   pageSize: number,
 ): Promise<LocationPage> {
-  const resolveTerms = createTermResolver(sql, query);
-  const findCandidates = createCandidateFinder(sql);
+  const lookUpTerms = createTermLookup(sql);
   const locations: RankedLocation[] = [];
-  let lastCursor = cursor;
+  const listedRecords = [...(cursor?.listedRecords ?? [])];
+  let nextCursor = cursor;
+  let previousTerms: SearchTerm[] = [];
 
-  for (const [levelIndex, level] of LEVELS.entries()) {
-    if (cursor && levelIndex < cursor.levelIndex) continue;
-    const previousLevel = LEVELS[levelIndex - 1];
-    const terms = await resolveTerms(level);
-    const excludedTerms = previousLevel ? await resolveTerms(previousLevel) : null;
-    if (JSON.stringify(terms) === JSON.stringify(excludedTerms)) continue;
-    const candidates = await findCandidates(terms);
-    if (candidates?.length === 0) continue;
+  for (const [levelIndex, createLevel] of createLevels(sql, query).entries()) {
+    const { terms: levelTerms, isCloseMatch } = await createLevel(previousTerms);
+    const isSkipped = levelIndex < (cursor?.levelIndex ?? 0) || hasSameTerms(levelTerms, previousTerms);
+    previousTerms = levelTerms;
+    if (isSkipped) continue;
 
-    const isCloseMatch = level === 'near' || level === 'far';
+    const { terms, candidates } = await lookUpTerms(levelTerms);
+    const findMatches = createMatchFinder(terms);
+    const excludedSequences = listedRecords
+      .filter((record) => record.levelIndex < levelIndex)
+      .map((record) => record.sequence);
     const resumed = cursor?.levelIndex === levelIndex ? cursor : null;
+
     for (const scope of SCOPES.slice(resumed ? SCOPES.indexOf(resumed.scope) : 0)) {
+      if (candidates[scope]?.length === 0) continue;
       const after = resumed?.scope === scope ? resumed.position : null;
       const freeCount = Math.max(0, pageSize - locations.length);
       // One more record than fits shows whether there is a next page.
-      const criteria = { scope, terms, excludedTerms, candidates, after, limit: freeCount + 1 };
+      const criteria = { scope, terms, excludedSequences, candidates: candidates[scope], after, limit: freeCount + 1 };
       const positions = await selectMatchingRecords(sql, criteria);
       const sequences = positions.slice(0, freeCount).map((position) => position.sequence);
       const found =
@@ -72,11 +88,12 @@ export async function findLocations(
 
       for (const [index, position] of positions.entries()) {
         if (locations.length >= pageSize || index === freeCount) {
-          return { locations, nextCursor: lastCursor, hasMoreExactHits: !isCloseMatch };
+          return { locations, nextCursor, hasMoreExactHits: !isCloseMatch };
         }
         const ownLocations = found.filter((location) => location.sequence === position.sequence);
-        locations.push(...ownLocations.map((location) => ({ ...location, terms, isCloseMatch })));
-        lastCursor = { levelIndex, scope, position };
+        locations.push(...ownLocations.map((location) => ({ ...location, findMatches, isCloseMatch })));
+        listedRecords.push({ sequence: position.sequence, levelIndex });
+        nextCursor = { levelIndex, scope, position, listedRecords };
       }
     }
   }

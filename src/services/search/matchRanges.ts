@@ -5,6 +5,9 @@ export interface TermMatch extends TextRange {
   termIndex: number;
 }
 
+/** Finds every occurrence of some terms in source text, ordered by start. */
+export type MatchFinder = (sourceText: string) => TermMatch[];
+
 /** Folded text has only one character with a meaning in a regular expression, the dot. */
 function toRegExpSource(pattern: string, joinsNumbers: boolean): string {
   const phrase = pattern.trim().replaceAll('.', '\\.');
@@ -13,15 +16,13 @@ function toRegExpSource(pattern: string, joinsNumbers: boolean): string {
 }
 
 function compileTerm({ patterns, joinsNumbers, closeWords }: SearchTerm): RegExp {
-  const sources = [
-    ...closeWords.map(({ word }) => toRegExpSource(` ${word} `, true)),
-    ...patterns.map((pattern) => toRegExpSource(pattern, joinsNumbers)),
-  ];
+  const sources = patterns.map((pattern) => toRegExpSource(pattern, joinsNumbers));
+  const closeSources = closeWords.map(({ word }) => toRegExpSource(word, true));
+  if (closeSources.length > 0) sources.unshift(`(?<= )(?:${closeSources.join('|')})(?= )`);
   return new RegExp(sources.join('|'), 'g');
 }
 
-/** Returns a function that finds every occurrence of `terms` in source text, ordered by start. */
-export function createMatchFinder(terms: SearchTerm[]): (sourceText: string) => TermMatch[] {
+export function createMatchFinder(terms: SearchTerm[]): MatchFinder {
   const expressions = terms.map(compileTerm);
   return (sourceText) => {
     const folded = foldTextWithOffsets(sourceText);

@@ -4,7 +4,6 @@ import type { LibraryService } from '../records/libraryService';
 import type { RecordSummary, WordBox } from '../records/types';
 import type { ServiceContext } from '../ServiceContext';
 import { createExcerpt, DEFAULT_EXCERPT_LENGTH } from './createExcerpt';
-import { findCloseTerms } from './findCloseTerms';
 import { findLocations, type RankedLocation } from './findLocations';
 import { createMatchFinder, mergeRanges } from './matchRanges';
 import { parseQuery } from './parseQuery';
@@ -18,6 +17,7 @@ import type {
   SearchTerm,
   TextRange,
 } from './types';
+import { addFarSpellings, addNearSpellings } from './widenTerm';
 
 const DEFAULT_PAGE_SIZE = 20;
 
@@ -43,7 +43,7 @@ export function createSearchService(
   { library }: { library: LibraryService },
 ): SearchService {
   function createHit(location: RankedLocation, record: RecordSummary, excerptLength: number): SearchHit {
-    const { field, part, page, sourceText, terms, isCloseMatch } = location;
+    const { field, part, page, sourceText, findMatches, isCloseMatch } = location;
     return {
       record,
       field,
@@ -55,13 +55,14 @@ export function createSearchService(
         thumbnail: libraryFiles.getThumbnail(part),
       },
       page,
-      excerpt: createExcerpt(sourceText, createMatchFinder(terms)(sourceText), excerptLength),
+      excerpt: createExcerpt(sourceText, findMatches(sourceText), excerptLength),
       isCloseMatch,
     };
   }
 
   async function widenIfAbsent(partId: string, term: SearchTerm): Promise<SearchTerm> {
-    return (await hasMatchingPage(database, partId, term)) ? term : (await findCloseTerms(database, term)).far;
+    if (await hasMatchingPage(database, partId, term)) return term;
+    return addFarSpellings(database, await addNearSpellings(database, term));
   }
 
   return {

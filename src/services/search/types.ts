@@ -35,13 +35,26 @@ export interface SearchHit {
   isCloseMatch: boolean;
 }
 
+export interface VocabularyWord {
+  id: number;
+  word: string;
+}
+
+/** Entries, as parallel arrays of record sequences and entry numbers. */
+export interface Postings {
+  sequences: number[];
+  numbers: number[];
+}
+
 /** A query word, which an entry contains when it has one of `patterns` or one of `closeWords`. */
 export interface SearchTerm {
   /** Substrings of folded text. A leading or trailing space matches only at the edge of a word. */
   patterns: string[];
   /** Whether the separators inside the text's numbers are ignored. */
   joinsNumbers: boolean;
-  closeWords: { id: number; word: string }[];
+  closeWords: VocabularyWord[];
+  /** Exactly the entries that contain the term, when the index can tell. Otherwise their text has to be read. */
+  postings?: Postings;
 }
 
 export type SearchScope = 'title' | 'content';
@@ -53,6 +66,8 @@ export interface SearchCursor {
   levelIndex: number;
   scope: SearchScope;
   position: RecordPosition;
+  /** The records of all pages so far, each with the level that listed it. */
+  listedRecords: { sequence: number; levelIndex: number }[];
 }
 
 export interface SearchPage {

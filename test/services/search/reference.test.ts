@@ -1,8 +1,8 @@
 // Compares the service with a naive implementation of the rules, on generated libraries.
 import fc from 'fast-check';
 
-import { findCloseTerms } from '@/services/search/findCloseTerms';
 import { parseQuery } from '@/services/search/parseQuery';
+import { addFarSpellings, addNearSpellings } from '@/services/search/widenTerm';
 
 import { getHighlights, openSearchLibrary, type SearchLibrary } from '../../support/openSearchLibrary';
 
@@ -106,7 +106,8 @@ test('every word within the allowed edits is a close word', async () => {
       fc.pre(!storedWord.includes(query));
       await library.addRecord({ note: storedWord });
 
-      const { far } = await findCloseTerms(library.services.context.database, parseQuery(query).terms[0]!);
+      const { database } = library.services.context;
+      const far = await addFarSpellings(database, await addNearSpellings(database, parseQuery(query).terms[0]!));
       expect(far.closeWords).toContainEqual(expect.objectContaining({ word: storedWord }));
     }),
     { seed: 1, numRuns: 200 },

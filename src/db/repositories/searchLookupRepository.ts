@@ -1,0 +1,101 @@
+import type { SqlExecutor } from '@/device/SqliteConnection';
+import type { Postings, VocabularyWord } from '@/services/search/types';
+
+import { buildSql, joinSql, type SqlFragment } from '../sqlFragment';
+import { getLetterMask } from '../wordKeys';
+
+/** A transposition changes three of a word's bigrams. */
+const MAX_BIGRAMS_PER_EDIT = 3;
+
+/** An FTS5 query for the padded words that contain one of `fragments`, which have at least three characters. */
+function createFragmentQuery(fragments: string[]): string {
+  return fragments.map((fragment) => `"${fragment.replaceAll('"', '""')}"`).join(' OR ');
+}
+
+/**
+ * Returns the postings of `wordIds` and of the words that contain one of `fragments`.
+ * Returns null, without reading further, once a limit is reached.
+ */
+export async function selectPostings(
+  sql: SqlExecutor,
+  { fragments, wordIds }: { fragments: string[]; wordIds: number[] },
+  { maxWordCount, maxPostingCount }: { maxWordCount: number; maxPostingCount: number },
+): Promise<Postings | null> {
+  const { text, parameters } = buildSql`
+    WITH word AS MATERIALIZED (
+      SELECT value AS id FROM json_each(${JSON.stringify(wordIds)})
+      UNION ALL
+      SELECT rowid FROM search_word_trigram(${createFragmentQuery(fragments)})
+      LIMIT ${maxWordCount}),
+    posting AS NOT MATERIALIZED (
+      SELECT record_sequence, entry_number FROM word CROSS JOIN search_posting ON word_id = word.id)
+    SELECT (SELECT json_object('sequences', json_group_array(record_sequence), 'numbers', json_group_array(entry_number))
+      FROM posting) AS postings
+    WHERE (SELECT count(*) FROM word) < ${maxWordCount}
+      AND NOT EXISTS (SELECT 1 FROM posting LIMIT 1 OFFSET ${maxPostingCount})`;
+  const [row] = await sql.getRows<{ postings: string }>(text, parameters);
+  return row ? JSON.parse(row.postings) : null;
+}
+
+/** `bits & (bits - 1)` clears the lowest set bit. */
+function buildBitCountLimit(bits: SqlFragment, maxCount: number): SqlFragment {
+  return maxCount === 0 ? buildSql`${bits} = 0` : buildBitCountLimit(buildSql`(${bits} & (${bits} - 1))`, maxCount - 1);
+}
+
+export interface Similarity {
+  word: string;
+  maxEditCount: number;
+  /** With false, the edited word may also be inside a longer one. */
+  isWholeWord: boolean;
+}
+
+/**
+ * Returns the words that contain one of `fragments` and enough of the letters and bigrams of `word`.
+ * These tests are cheap, and every similar word passes them, so that few edit distances need computing.
+ */
+export async function selectSimilarWordCandidates(
+  sql: SqlExecutor,
+  { word, maxEditCount, isWholeWord }: Similarity,
+  fragments: string[],
+): Promise<VocabularyWord[]> {
+  const mask = getLetterMask(word);
+  const text = isWholeWord ? buildSql`' ' || word || ' '` : buildSql`word`;
+  const pattern = isWholeWord ? ` ${word} ` : word;
+  const bigramAbsences = [...pattern.slice(1)].map(
+    (character, index) => buildSql`NOT instr(${text}, ${pattern[index] + character})`,
+  );
+  const conditions = [
+    buildBitCountLimit(buildSql`(~letter_mask & ${mask})`, maxEditCount),
+    buildBitCountLimit(buildSql`(letter_mask & ${isWholeWord ? ~mask : 0})`, maxEditCount),
+    buildSql`length(word) BETWEEN ${word.length - maxEditCount} AND ${isWholeWord ? word.length + maxEditCount : Number.MAX_SAFE_INTEGER}`,
+    buildSql`${joinSql('+', bigramAbsences)} <= ${MAX_BIGRAMS_PER_EDIT * maxEditCount}`,
+  ];
+  const statement = buildSql`
+    SELECT json_group_array(json_object('id', id, 'word', word)) AS words
+    FROM search_word_trigram(${createFragmentQuery(fragments)}) AS hit CROSS JOIN search_word ON id = hit.rowid
+    WHERE ${joinSql('AND', conditions)}`;
+  const [row] = await sql.getRows<{ words: string }>(statement.text, statement.parameters);
+  return JSON.parse(row?.words ?? '[]');
+}
+
+export interface WordPair {
+  pattern: string;
+  /** The postings of the first word are read, so it should be the rarer. */
+  wordIds: number[];
+}
+
+/** Returns the patterns of those `pairs` that some entry contains. */
+export async function selectOccurringPatterns(sql: SqlExecutor, pairs: WordPair[]): Promise<string[]> {
+  const rows = await sql.getRows<{ pattern: string }>(
+    `WITH pair AS MATERIALIZED (
+       SELECT value ->> 'pattern' AS pattern, value ->> '$.wordIds[0]' AS first_id, value ->> '$.wordIds[1]' AS second_id
+       FROM json_each(?))
+     SELECT pattern FROM pair WHERE EXISTS (
+       SELECT 1 FROM search_posting AS first
+         CROSS JOIN search_posting AS second USING (record_sequence, entry_number)
+         CROSS JOIN search_entry AS entry ON entry.record_sequence = first.record_sequence AND number = first.entry_number
+       WHERE first.word_id = first_id AND second.word_id = second_id AND instr(text, pattern))`,
+    [JSON.stringify(pairs)],
+  );
+  return rows.map((row) => row.pattern);
+}

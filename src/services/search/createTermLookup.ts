@@ -1,0 +1,79 @@
+import { TITLE_ENTRY_NUMBER } from '@/db/repositories/searchEntryRepository';
+import { selectPostings } from '@/db/repositories/searchLookupRepository';
+import type { SqlExecutor } from '@/device/SqliteConnection';
+
+import { extractWords } from './extractWords';
+import { joinNumbers } from './foldText';
+import type { Postings, SearchScope, SearchTerm } from './types';
+
+/** A term beyond these limits is in so many records that reading the newest ones fills a page sooner. */
+const LOOKUP_LIMITS = { maxWordCount: 1500, maxPostingCount: 8000 };
+const TRIGRAM_LENGTH = 3;
+
+/** The sequences of the records that may match. Null when the index cannot narrow the search. */
+type Candidates = number[] | null;
+
+interface LookupResult {
+  /** The terms, with their postings where those are exact. */
+  terms: SearchTerm[];
+  candidates: Record<SearchScope, Candidates>;
+}
+
+/** Returns the longest fragment of a padded vocabulary word that must exist wherever `pattern` matches. */
+function getLookupFragment(pattern: string, joinsNumbers: boolean): string | null {
+  // As typed, a number can start after a separator, which is the middle of its vocabulary word.
+  const text = joinsNumbers ? pattern : joinNumbers(pattern).replace(/^ (?=\d)/, '');
+  const fragments = extractWords(text).map((word) => {
+    const prefix = text.includes(` ${word}`) ? ' ' : '';
+    const fragment = prefix + word + (text.includes(`${prefix}${word} `) ? ' ' : '');
+    return [...fragment].length < TRIGRAM_LENGTH ? prefix + fragment : fragment;
+  });
+  const [longest = ''] = fragments.sort((first, second) => second.length - first.length);
+  return [...longest].length >= TRIGRAM_LENGTH ? longest : null;
+}
+
+function intersect(sequences: number[], candidates: Candidates): number[] {
+  const distinctSequences = new Set(sequences);
+  return candidates ? candidates.filter((sequence) => distinctSequences.has(sequence)) : [...distinctSequences];
+}
+
+/** A phrase, or a number as typed, needs more than one of its words to occur. */
+function isDecidedByFragments({ patterns, joinsNumbers }: SearchTerm, fragments: string[]): boolean {
+  return patterns.every(
+    (pattern, index) => pattern.trim() === fragments[index]?.trim() && (joinsNumbers || !/\d/.test(pattern)),
+  );
+}
+
+/** Returns a function that narrows a search through the index. It reads the postings of each term once. */
+export function createTermLookup(sql: SqlExecutor): (terms: SearchTerm[]) => Promise<LookupResult> {
+  const postingsByKey = new Map<string, Postings | null>();
+
+  async function readPostings(fragments: string[], wordIds: number[]): Promise<Postings | null> {
+    const key = JSON.stringify([fragments, wordIds]);
+    if (!postingsByKey.has(key))
+      postingsByKey.set(key, await selectPostings(sql, { fragments, wordIds }, LOOKUP_LIMITS));
+    return postingsByKey.get(key) ?? null;
+  }
+
+  return async (queryTerms) => {
+    const candidates: LookupResult['candidates'] = { title: null, content: null };
+    // Longer words are rarer.
+    const terms = [...queryTerms].sort((first, second) => second.patterns[0]!.length - first.patterns[0]!.length);
+    for (const [index, term] of terms.entries()) {
+      const fragments = term.patterns.map((pattern) => getLookupFragment(pattern, term.joinsNumbers));
+      if (!fragments.every((fragment) => fragment !== null)) continue;
+      const postings = await readPostings(
+        fragments,
+        term.closeWords.map((word) => word.id),
+      );
+      if (!postings) continue;
+      if (isDecidedByFragments(term, fragments)) terms[index] = { ...term, postings };
+      const { sequences, numbers } = postings;
+      const titleSequences = sequences.filter((_, postingIndex) => numbers[postingIndex] === TITLE_ENTRY_NUMBER);
+      candidates.title = intersect(titleSequences, candidates.title);
+      candidates.content = intersect(sequences, candidates.content);
+      if (candidates.content.length === 0) break;
+    }
+    return { terms, candidates };
+  };
+}
