@@ -25,15 +25,15 @@ export function FileDetails({ part, reason, onShare, onRetry }: FileDetailsProps
   useAnnouncement(isError ? title : null);
   return (
     <EmptyState icon={isError ? FileX : File} title={title} message={t(`viewer.${reason}.message`)}>
-      <Card>
-        <ListRow title={part.filename} subtitle={usePartDescription(part)} leading={<PartThumbnail part={part} />} />
-      </Card>
       {onShare && (
         <View style={styles.actions}>
           {onRetry && <Button isFlexible variant="tonal" label={t('common.retry')} onPress={onRetry} />}
           <Button isFlexible icon={Share} label={t('record.shareOriginal')} onPress={onShare} />
         </View>
       )}
+      <Card>
+        <ListRow title={part.filename} subtitle={usePartDescription(part)} leading={<PartThumbnail part={part} />} />
+      </Card>
     </EmptyState>
   );
 }

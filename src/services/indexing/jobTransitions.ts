@@ -13,7 +13,7 @@ import type { StoredPart } from '../records/types';
 import type { ServiceErrorCode } from '../ServiceError';
 
 /** The first attempt at a page and three automatic retries. */
-export const MAX_ATTEMPT_COUNT = 4;
+const MAX_ATTEMPT_COUNT = 4;
 /** Errors that no retry and no other page can avoid. */
 const PERMANENT_ERROR_CODES: ServiceErrorCode[] = ['pdfPasswordProtected', 'partFileMissing'];
 

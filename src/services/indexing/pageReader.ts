@@ -1,3 +1,5 @@
+import { logError } from '@/utils/logError';
+
 import type { PageText, PartFile } from '../records/types';
 import type { ServiceContext } from '../ServiceContext';
 import { appendMissingLines, cleanEmbeddedText, hasFormFields, isEmbeddedTextComplete } from './embeddedText';
@@ -31,6 +33,16 @@ export function createPageReader(context: ServiceContext): PageReader {
     return result;
   }
 
+  /** The extractor and the renderer are different libraries, and one can read a page that the other rejects. */
+  function extractText(part: PartFile, page: number): Promise<string> {
+    return imaging.withPdf(libraryFiles.getUri(part.localPath), (document) =>
+      document.extractText(page).catch((error: unknown) => {
+        logError('Extracting embedded text', error);
+        return '';
+      }),
+    );
+  }
+
   function renderPage(pdfUri: string, page: number, targetUri: string): Promise<void> {
     return imaging.withPdf(pdfUri, async (document) => {
       const { width, height } = await document.renderPage(page, targetUri, RENDER_OPTIONS);
@@ -58,8 +70,7 @@ export function createPageReader(context: ServiceContext): PageReader {
 
     async readPage(part, page, onPartialText) {
       if (part.kind !== 'pdf') return recognizePage(part, page);
-      const uri = libraryFiles.getUri(part.localPath);
-      const text = cleanEmbeddedText(await imaging.withPdf(uri, (document) => document.extractText(page)));
+      const text = cleanEmbeddedText(await extractText(part, page));
       const embedded = { page, text, wordBoxes: null };
       if (isEmbeddedTextComplete(text) && !(await isForm(part))) return embedded;
       if (text) await onPartialText?.(embedded);

@@ -21,7 +21,11 @@ async function storePageText(sql: SqlExecutor, partId: string, pageText: PageTex
 }
 
 /** Runs `work` in a transaction, unless the part has been deleted or queued again since `job` was read. */
-function commitForJob({ database }: ServiceContext, job: IndexJob, work: (sql: SqlExecutor) => Promise<void>) {
+function commitForJob(
+  { database }: ServiceContext,
+  job: IndexJob,
+  work: (sql: SqlExecutor) => Promise<void>,
+): Promise<void> {
   return database.runTransaction(async (sql) => {
     if (await hasIndexJob(sql, job.id)) await work(sql);
   });
@@ -29,12 +33,11 @@ function commitForJob({ database }: ServiceContext, job: IndexJob, work: (sql: S
 
 async function indexPlainText(context: ServiceContext, { job, part }: Attempt): Promise<void> {
   const { pages, errorCode } = await readPlainText(context.adapters.files, context.libraryFiles.getUri(part.localPath));
-  await commitForJob(context, job, async (sql) => {
-    for (const [index, text] of pages.entries()) {
-      await storePageText(sql, part.id, { page: index + 1, text, wordBoxes: null });
-    }
-    await finishJob(sql, job, errorCode);
-  });
+  // One transaction a page, so that saves and searches can run between them.
+  for (const [index, text] of pages.entries()) {
+    await commitForJob(context, job, (sql) => storePageText(sql, part.id, { page: index + 1, text, wordBoxes: null }));
+  }
+  await commitForJob(context, job, (sql) => finishJob(sql, job, errorCode));
 }
 
 /** A part that arrived through sync has no preview. The page count comes first: page 1 may be the bad one. */

@@ -35,12 +35,16 @@ export async function readPageText({ services }: TestLibrary, partId: string, pa
 }
 
 /** Creates a PDF whose pages all need recognition, and makes them cheap to render. */
-export async function createScan(library: TestLibrary, pageCount: number): Promise<FileContent> {
+export async function createScan(
+  library: TestLibrary,
+  pageCount: number,
+  extractText = async () => '',
+): Promise<FileContent> {
   const { files, pdfReader } = library.adapters;
   const { bytes } = await createJpeg('', { width: 60, height: 80 });
   jest.spyOn(pdfReader, 'openPdf').mockResolvedValue({
     pageCount,
-    extractText: async () => '',
+    extractText,
     renderPage: (_page, targetUri) => files.writeBytes(targetUri, bytes).then(() => ({ width: 60, height: 80 })),
     close: async () => {},
   });

@@ -1,9 +1,10 @@
 import { cleanEmbeddedText, isEmbeddedTextComplete } from '@/services/indexing/embeddedText';
 
+import { takeConsoleProblems } from '../../support/consoleProblems';
 import { requireHostModule } from '../../support/node/hostRealm';
 import { openTestLibrary } from '../../support/openTestLibrary';
 import { createJpeg, createPdf, createTextFile } from '../../support/testFiles';
-import { BODY_TEXT, indexFile, readPageText, savePart } from './indexingTestSupport';
+import { BODY_TEXT, createScan, indexFile, readPageText, savePart } from './indexingTestSupport';
 
 test('each page of a PDF uses its embedded text, or recognition when it has none', async () => {
   const library = await openTestLibrary();
@@ -27,6 +28,14 @@ test('a header stays searchable when the recognition of its page fails', async (
   const part = await indexFile(library, await createPdf(['Scanned at the branch office']));
   expect(part.indexState).toBe('failed');
   expect(await readPageText(library, part.id)).toBe('Scanned at the branch office');
+});
+
+test('a page whose text cannot be extracted is recognized', async () => {
+  const library = await openTestLibrary();
+  library.fakes.recognizer.defaultResult = 'Signed inventory';
+  const part = await indexFile(library, await createScan(library, 1, () => Promise.reject(new Error())));
+  expect(await readPageText(library, part.id)).toBe('Signed inventory');
+  expect(takeConsoleProblems()).toHaveLength(1);
 });
 
 test('the value of a form field is found although the page has embedded text', async () => {
