@@ -52,7 +52,8 @@ const config: ExpoConfig = {
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
     'expo-router',
-    'expo-localization',
+    // The interface is English, and a mirrored layout would move highlights and covers away from their words.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {
