@@ -3,9 +3,18 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup, StackHeader } from '@/components/common';
-import { UnavailablePartsNotice } from '@/components/watermark/EditorNotices';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Notice,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  StackHeader,
+} from '@/components/common';
 import { WatermarkEditor } from '@/components/watermark/WatermarkEditor';
+import { describeUnavailableParts } from '@/hooks/watermark/useEditorNotices';
 import { useExportSetup } from '@/hooks/watermark/useExportSetup';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -31,7 +40,7 @@ export default function WatermarkScreen(): ReactElement {
         firstPage={firstPage}
         partId={partId}
         page={Number(page ?? 1)}
-        isCopyMissing={exportId !== undefined && !setup.copy}
+        exportId={exportId}
       />
     );
   }
@@ -41,7 +50,9 @@ export default function WatermarkScreen(): ReactElement {
       <StackHeader title={t('watermark.title')} navigationIcon="close" />
       {setup && (
         <EmptyState icon={Stamp} title={t('watermark.empty.title')} message={t('watermark.empty.message')}>
-          <UnavailablePartsNotice parts={setup.source.unavailableParts} />
+          {setup.source.unavailableParts.length > 0 && (
+            <Notice tone="warning" {...describeUnavailableParts(setup.source)} />
+          )}
           <Button
             label={t('watermark.empty.action')}
             onPress={() => router.replace({ pathname: '/editor', params: { recordId } })}

@@ -1,7 +1,8 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useMarkedPicture } from '@/hooks/watermark/useMarkedPicture';
@@ -38,6 +39,7 @@ function MarkedPage(props: { editor: WatermarkEditorState; preview: PagePreview;
 /** The current page as it will be exported. A swipe turns to the next or the previous one. */
 export function MarkPreview({ editor }: { editor: WatermarkEditorState }): ReactElement {
   const { pages, current, showPage } = editor.selection;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const offset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const getNeighbor = (translationX: number) => pages[current.index - Math.sign(translationX)];
@@ -53,9 +55,13 @@ export function MarkPreview({ editor }: { editor: WatermarkEditorState }): React
       if (neighbor && Math.abs(translationX) >= SWIPE_DISTANCE) showPage(neighbor);
       offset.set(withTiming(0, { duration: durationsMs.short }));
     });
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(isKeyboardVisible)
+    .onStart(() => Keyboard.dismiss());
 
   return (
-    <GestureDetector gesture={swipe}>
+    <GestureDetector gesture={Gesture.Race(swipe, tap)}>
       <Animated.View style={[styles.fill, dragStyle]}>
         <PageFrame source={current}>
           {(preview, size) => <MarkedPage key={current.key} editor={editor} preview={preview} size={size} />}

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import History from 'lucide-react-native/icons/history';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button, ChipRow, FilterChip, FormTextField, Notice, Text } from '@/components/common';
 import { MAX_PURPOSE_LENGTH, OPACITY } from '@/forms/watermarkForm';
@@ -107,7 +107,10 @@ export function PurposePanel({ editor, isKeyboardVisible, onExportStart }: Purpo
               label={label}
               icon={isRecent ? History : undefined}
               isSelected={purpose === form.values.purpose}
-              onPress={() => form.setPurpose(purpose)}
+              onPress={() => {
+                form.setPurpose(purpose);
+                Keyboard.dismiss();
+              }}
             />
           ))}
         </ChipRow>

@@ -6,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ConfirmDialog, Footnote, Screen, StackHeader, Text } from '@/components/common';
+import { useEditorNotices } from '@/hooks/watermark/useEditorNotices';
 import { PagePreviewsContext, useCreatePagePreviews } from '@/hooks/watermark/usePagePreviews';
+import { useSensitiveDetails } from '@/hooks/watermark/useSensitiveDetails';
 import { useWatermarkEditor, type EditorInput } from '@/hooks/watermark/useWatermarkEditor';
 import { t } from '@/i18n';
 import { DarkThemeScope, spacing } from '@/theme';
 
 import { CoverMode } from './cover/CoverMode';
-import { EditorNotices, useEditorNotices } from './EditorNotices';
+import { EditorNotices } from './EditorNotices';
 import { ExportFan } from './ExportFan';
 import { ExportProgressPanel } from './ExportProgressPanel';
 import { MarkPreview } from './MarkPreview';
@@ -21,11 +23,12 @@ import { PageStrip } from './PageStrip';
 import { PurposePanel } from './PurposePanel';
 import { ToolButton } from './ToolButton';
 
-export function WatermarkEditor({ isCopyMissing, ...input }: EditorInput & { isCopyMissing: boolean }): ReactElement {
+export function WatermarkEditor(input: EditorInput): ReactElement {
   const previews = useCreatePagePreviews();
   const editor = useWatermarkEditor(input);
-  const notices = useEditorNotices(input.source, editor.removedPageCount, isCopyMissing);
+  const notices = useEditorNotices(input.source, editor);
   const [mode, setMode] = useState<'purpose' | 'options' | 'cover'>('purpose');
+  const sensitiveDetails = useSensitiveDetails(editor, mode === 'cover');
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { selection, redactions } = editor;
   const { pages, current, includedPages } = selection;
@@ -49,7 +52,7 @@ export function WatermarkEditor({ isCopyMissing, ...input }: EditorInput & { isC
     <PagePreviewsContext value={previews}>
       {mode === 'cover' ? (
         <DarkThemeScope>
-          <CoverMode editor={editor} onClose={closeMode} />
+          <CoverMode editor={editor} sensitiveDetails={sensitiveDetails} onClose={closeMode} />
         </DarkThemeScope>
       ) : (
         <Screen edges={['top']} background="previewBackground">

@@ -71,6 +71,7 @@ export function useBoxGestures(
     if (!isOffPage) editing.setBox(index, isMoved ? box : ensureMinSize(box, toPageSize(MIN_BOX_SIZE)));
   }
 
+  /* eslint-disable react-hooks/refs -- The builder only stores these callbacks; they run on touch events. */
   const pan = Gesture.Pan()
     .withTestId('cover-drag')
     .runOnJS(true)
@@ -81,6 +82,7 @@ export function useBoxGestures(
     .onUpdate(updateDrag)
     .onEnd(endDrag)
     .onFinalize(() => setDraft(null));
+  /* eslint-enable react-hooks/refs */
   const tap = Gesture.Tap().withTestId('cover-tap').runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(handleTap);
 
   return { gesture: Gesture.Race(pan, tap), draft };

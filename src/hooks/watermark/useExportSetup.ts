@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { WatermarkOptions } from '@/forms/watermarkForm';
 import { useServices } from '@/hooks/common/useServices';
+import { hasErrorCode } from '@/services/ServiceError';
 import type { ExportSource, SharedCopy } from '@/services/watermark/types';
 
 export interface ExportSetup {
@@ -26,5 +27,5 @@ export function useExportSetup(
     }),
     meta: { invalidatedBy: ['recordsChanged'] },
   });
-  return { setup: data, error, retry: () => void refetch() };
+  return { setup: hasErrorCode(error, 'recordNotFound') ? undefined : data, error, retry: () => void refetch() };
 }

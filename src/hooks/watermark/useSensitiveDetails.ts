@@ -23,7 +23,11 @@ export interface SensitiveDetails {
   unreadablePageCount: number;
 }
 
-export function useSensitiveDetails({ selection, redactions }: WatermarkEditorState): SensitiveDetails {
+/** Pages are read only while `isActive`. Their results last as long as the caller, so Cover reopens without a wait. */
+export function useSensitiveDetails(
+  { selection, redactions }: WatermarkEditorState,
+  isActive: boolean,
+): SensitiveDetails {
   const { watermark } = useServices();
   const client = useQueryClient();
   const { current, includedPages } = selection;
@@ -38,11 +42,11 @@ export function useSensitiveDetails({ selection, redactions }: WatermarkEditorSt
     queries: includedPages.map((source) => ({
       queryKey: getQueryKey(source),
       queryFn: () => watermark.findSensitiveDetails(source),
-      enabled: source.key === current.key || source === nextPage,
+      enabled: isActive && (source.key === current.key || source === nextPage),
     })),
   });
 
-  const allDetails = includedPages.flatMap((source, index) =>
+  const allDetails = (isActive ? includedPages : []).flatMap((source, index) =>
     (queries[index]?.data ?? []).map((detail) => ({
       ...detail,
       source,

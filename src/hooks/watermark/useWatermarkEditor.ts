@@ -24,6 +24,8 @@ export interface EditorInput extends ExportSetup {
   /** The part and page that the viewer showed. */
   partId?: string;
   page?: number;
+  /** The shared copy that was asked for. `copy` is undefined when it no longer exists. */
+  exportId?: string;
 }
 
 export interface WatermarkEditorState {
@@ -32,6 +34,7 @@ export interface WatermarkEditorState {
   redactions: RedactionMap;
   setRedactions(redactions: RedactionMap): void;
   removedPageCount: number;
+  isCopyMissing: boolean;
   format: ExportFormat;
   /** The mark of the current page. */
   markStyle: MarkStyle;
@@ -56,6 +59,7 @@ export function useWatermarkEditor(input: EditorInput): WatermarkEditorState {
   const [initial] = useState(() =>
     copy ? restoreSelection(source.pages, copy) : createSelection(source.pages, input.partId, input.page),
   );
+  const [isCopyMissing] = useState(input.exportId !== undefined && !copy);
   const form = useWatermarkForm({ purpose: copy?.purpose ?? '', options: copy?.options ?? input.options });
   const selection = usePageSelection(source.pages, input.firstPage, initial);
   const [redactions, setRedactions] = useState(initial.redactions);
@@ -87,6 +91,7 @@ export function useWatermarkEditor(input: EditorInput): WatermarkEditorState {
     redactions,
     setRedactions,
     removedPageCount: initial.removedPageCount,
+    isCopyMissing,
     format,
     markStyle: createMarkStyle(system, { ...values, purpose: previewPurpose }, seed, selection.current),
     exportState,

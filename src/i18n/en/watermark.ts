@@ -69,6 +69,7 @@ export const watermark = {
     undo: 'Undo',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    zoomHint: 'Move the page with two fingers',
     box: 'Box {{number}}',
     removeBox: 'Remove box',
     detailCount_one: '1 number on this page',

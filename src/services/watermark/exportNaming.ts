@@ -9,8 +9,9 @@ import type { MarkStyle, SourcePage } from './types';
 
 // With the date and a page number, a filename must fit in 255 bytes. A character takes up to 4.
 const MAX_PURPOSE_BYTE_COUNT = 200;
-/** Keeps a right-to-left purpose from reordering the date that follows it. */
-const LEFT_TO_RIGHT_MARK = '\u200E';
+/** Unicode's bidirectional isolate: the purpose takes the direction of its first letter, and leaves the date in order. */
+const ISOLATE_START = '\u2068';
+const ISOLATE_END = '\u2069';
 
 /** Each page gets its own rows, so that comparing the pages of one export does not isolate the mark. */
 export function createMarkStyle(
@@ -20,8 +21,9 @@ export function createMarkStyle(
   { index }: Pick<SourcePage, 'index'>,
 ): MarkStyle {
   const { opacity, color, density, isGrayscale, hasDate } = options;
-  const date = hasDate ? `${LEFT_TO_RIGHT_MARK} · ${createFormatters(system).formatDate(system.getTime())}` : '';
-  return { label: normalizePurpose(purpose) + date, opacity, color, density, isGrayscale, seed: exportSeed + index };
+  const date = hasDate ? ` · ${createFormatters(system).formatDate(system.getTime())}` : '';
+  const label = ISOLATE_START + normalizePurpose(purpose) + ISOLATE_END + date;
+  return { label, opacity, color, density, isGrayscale, seed: exportSeed + index };
 }
 
 /** Returns a filename without extension. A record's title is never part of it, since it may hold what was redacted. */

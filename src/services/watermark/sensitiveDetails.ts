@@ -23,6 +23,8 @@ export interface SensitiveDetail {
   text: string;
   /** In fractions of the page. */
   box: Rectangle;
+  /** The detail without its formatting, for finding it elsewhere. A date can have two readings. */
+  codes: string[];
 }
 
 type Span = Pick<WordBox, 'start' | 'end'>;
@@ -98,6 +100,13 @@ function findInColumn(pageText: string, { start, end }: Span): (Span & Pick<Sens
   ].sort((first, second) => first.start - second.start);
 }
 
+function normalizeCode(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(/[^A-Z\d]/g, '')
+    .replace(/[A-Z]/g, (letter) => DIGIT_LOOKALIKES[letter] ?? letter);
+}
+
 /** Finds long numbers, dates and machine-readable lines, in reading order. */
 export function findSensitiveDetails({ text, wordBoxes }: PageText): SensitiveDetail[] {
   const getWords = ({ start, end }: Span) => (wordBoxes ?? []).filter((word) => word.start < end && word.end > start);
@@ -110,19 +119,12 @@ export function findSensitiveDetails({ text, wordBoxes }: PageText): SensitiveDe
       : splitColumns(words).flatMap((column) => findInColumn(text, column));
     return spans
       .filter((span) => getWords(span).length > 0)
-      .map((span) => ({
-        kind: span.kind,
-        text: text.slice(span.start, span.end),
-        box: getPaddedBounds(getWords(span)),
-      }));
+      .map(({ kind, ...span }) => {
+        const detailText = text.slice(span.start, span.end);
+        const codes = kind === 'date' ? getDateKeys(detailText) : [normalizeCode(detailText)];
+        return { kind, text: detailText, box: getPaddedBounds(getWords(span)), codes };
+      });
   });
-}
-
-function normalizeCode(text: string): string {
-  return text
-    .toUpperCase()
-    .replace(/[^A-Z\d]/g, '')
-    .replace(/[A-Z]/g, (letter) => DIGIT_LOOKALIKES[letter] ?? letter);
 }
 
 function containsCode(text: string, code: string, maxErrorCount: number): boolean {
@@ -136,15 +138,10 @@ function containsCode(text: string, code: string, maxErrorCount: number): boolea
   return false;
 }
 
-function getCodes({ kind, text }: SensitiveDetail): string[] {
-  return kind === 'date' ? getDateKeys(text) : [normalizeCode(text)];
-}
-
 function isContainedIn(detail: SensitiveDetail, other: SensitiveDetail): boolean {
   // The typeface of machine-readable lines is often misread, so one wrong character is allowed there.
   const maxErrorCount = other.kind === 'machineLine' ? 1 : 0;
-  const otherCodes = getCodes(other);
-  return getCodes(detail).some((code) => otherCodes.some((otherCode) => containsCode(otherCode, code, maxErrorCount)));
+  return detail.codes.some((code) => other.codes.some((otherCode) => containsCode(otherCode, code, maxErrorCount)));
 }
 
 /** Whether one detail gives away the other: the same number or date in any format, or a line that encodes it. */

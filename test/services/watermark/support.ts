@@ -1,5 +1,4 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename } from 'node:path';
 
 import { DEFAULT_WATERMARK_OPTIONS, type WatermarkOptions } from '@/forms/watermarkForm';
 import type { RecordDetail } from '@/services/records/types';
@@ -9,6 +8,7 @@ import type { Rectangle, Size } from '@/utils/geometry';
 import type { FileContent } from '../../fakes/createFakePicker';
 import type { SharedFile } from '../../fakes/createFakeShareSheet';
 import type { NodeAdapters } from '../../support/createNodeAdapters';
+import { listFilesBelow } from '../../support/libraryFiles';
 import { loadSharp } from '../../support/node/createSharpDecoder';
 import { openTestLibrary, type TestLibrary } from '../../support/openTestLibrary';
 
@@ -51,9 +51,8 @@ export async function exportFile(library: TestLibrary, file: FileContent, input?
   return copy.bytes;
 }
 
-export function listCacheFiles({ directory }: NodeAdapters): string[] {
-  const entries = readdirSync(join(directory, 'cache'), { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+export function listCacheFiles({ files }: NodeAdapters): string[] {
+  return listFilesBelow(files.cacheUri).map((path) => basename(path));
 }
 
 export async function createFlatImage(

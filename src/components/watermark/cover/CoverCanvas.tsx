@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
-import { IconButton } from '@/components/common';
+import { Badge, IconButton } from '@/components/common';
 import { useBoxGestures } from '@/hooks/watermark/useBoxGestures';
 import type { CoverEditing } from '@/hooks/watermark/useCoverEditing';
 import type { LocatedDetail } from '@/hooks/watermark/useSensitiveDetails';
@@ -103,6 +103,11 @@ export function CoverCanvas({ raster, pageSize, frameSize, editing, suggestions 
           </ResumableZoom>
         </View>
       </GestureDetector>
+      {isZoomed && (
+        <View style={styles.zoomHint}>
+          <Badge label={t('watermark.cover.zoomHint')} />
+        </View>
+      )}
       <View style={styles.zoomButton}>
         <IconButton
           icon={isZoomed ? ZoomOut : ZoomIn}
@@ -118,5 +123,6 @@ export function CoverCanvas({ raster, pageSize, frameSize, editing, suggestions 
 const styles = StyleSheet.create({
   page: { backgroundColor: brandColors.page },
   image: { flex: 1, pointerEvents: 'none' },
+  zoomHint: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, maxWidth: '75%', pointerEvents: 'none' },
   zoomButton: { position: 'absolute', right: spacing.sm, bottom: spacing.xs },
 });

@@ -8,7 +8,7 @@ import { Button, ConfirmDialog, Footnote, IconButton, Screen, StackHeader } from
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useBackHandler } from '@/hooks/common/useBackHandler';
 import { useCoverEditing } from '@/hooks/watermark/useCoverEditing';
-import { useSensitiveDetails } from '@/hooks/watermark/useSensitiveDetails';
+import type { SensitiveDetails } from '@/hooks/watermark/useSensitiveDetails';
 import type { WatermarkEditorState } from '@/hooks/watermark/useWatermarkEditor';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
@@ -18,10 +18,15 @@ import { PageStrip } from '../PageStrip';
 import { CoverCanvas } from './CoverCanvas';
 import { DetailsPanel } from './DetailsPanel';
 
-export function CoverMode({ editor, onClose }: { editor: WatermarkEditorState; onClose(): void }): ReactElement {
+interface CoverModeProps {
+  editor: WatermarkEditorState;
+  sensitiveDetails: SensitiveDetails;
+  onClose(): void;
+}
+
+export function CoverMode({ editor, sensitiveDetails, onClose }: CoverModeProps): ReactElement {
   const { current, includedPages, showPage } = editor.selection;
   const editing = useCoverEditing(editor);
-  const sensitiveDetails = useSensitiveDetails(editor);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = () => (editing.hasChanges ? setIsConfirmingDiscard(true) : onClose());
   useBackHandler(true, requestClose);
