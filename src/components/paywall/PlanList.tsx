@@ -39,18 +39,20 @@ function PlanCard({ plan, isSelected, disabled, onPress }: PlanCardProps): React
       style={[styles.plan, styles.outlined, { borderColor, backgroundColor: colors.cardBackground }]}
     >
       <RadioIndicator isSelected={isSelected} />
-      <View style={styles.fill}>
-        <View style={styles.nameLine}>
-          <Text variant="titleSmall">{name}</Text>
-          {saving && <Badge label={saving} tone="warning" />}
+      <View style={[styles.fill, styles.wrappingRow]}>
+        <View style={styles.description}>
+          <View style={styles.wrappingRow}>
+            <Text variant="titleSmall">{name}</Text>
+            {saving && <Badge label={saving} tone="warning" />}
+          </View>
+          <Text color="onSurfaceVariant">{detail}</Text>
         </View>
-        <Text color="onSurfaceVariant">{detail}</Text>
-      </View>
-      <View style={styles.price}>
-        <Text variant="titleMedium">{plan.localizedPrice}</Text>
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {period}
-        </Text>
+        <View style={styles.price}>
+          <Text variant="titleMedium">{plan.localizedPrice}</Text>
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {period}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: 2, borderRadius: radii.card, paddingHorizontal: spacing.lg - 2 },
   fill: { flex: 1 },
-  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  price: { maxWidth: '55%', alignItems: 'flex-end' },
+  description: { flexShrink: 1 },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  price: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

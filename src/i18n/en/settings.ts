@@ -39,7 +39,7 @@ export const settings = {
     title: 'Privacy',
     heading: 'What can leave this phone',
     introduction:
-      'Your library is saved and searched on this phone. Sheaf needs no account and shows no ads. This is everything that can leave, and when.',
+      'Your library is saved and searched on this phone. Sheaf needs no account and shows no ads. This is everything that can leave, and when. Any service that is contacted also sees your IP address.',
     topics: {
       sync: {
         title: 'Cloud sync',
@@ -61,13 +61,13 @@ export const settings = {
       },
       purchases: {
         title: 'Purchases',
-        when: 'When Sheaf opens, and when you buy',
+        when: 'When Sheaf opens, or you buy',
         sent: 'Sheaf asks your phone’s app store whether you have Full Access, and for prices, purchases and restores. The store handles the payment.',
         kept: 'The store gets nothing from your library, and family sharing shares only the purchase.',
       },
       recognition: {
         title: 'Text recognition',
-        when: 'Automatically, once text is read',
+        when: 'Automatically',
         sent: 'Sheaf reads text with Google’s ML Kit, which sends Google usage and performance metrics, details of this phone and app, and an installation identifier.',
         kept: 'Reading happens on this phone. Your pictures and their text aren’t sent.',
       },

@@ -88,6 +88,17 @@ describe('at launch', () => {
     expect(await screen.findByText('In the safe')).toBeOnTheScreen();
   });
 
+  test('a notification tap waits behind the lock and opens its record after unlocking', async () => {
+    const { library, record } = await openLockedLibrary();
+    const app = await renderApp({ library });
+    await screen.findByLabelText('Retry');
+    app.fakes.notifier.tapNotification(record.id);
+    expect(screen.queryByText('In the safe', WITH_HIDDEN)).not.toBeOnTheScreen();
+
+    await unlockApp(app);
+    expect(await screen.findByText('In the safe')).toBeOnTheScreen();
+  });
+
   test('the app switcher is protected again', async () => {
     const { fakes } = await renderApp(await openLockedLibrary());
     await waitFor(() => expect(fakes.authenticator.isAppSwitcherProtected).toBe(true));
