@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,8 +36,8 @@ export function RecordReminders({ record: { id: recordId, reminders } }: { recor
     const onPress = () =>
       completion.mutate({ recordId, reminder, date: getCurrentDueDate(reminder), isDone: !reminder.done });
     return reminder.done
-      ? { icon: Undo2, color: 'onSurfaceVariant', label: t('reminders.completion.markNotDone', { name }), onPress }
-      : { icon: CircleCheck, color: 'primary', label: t('reminders.completion.markDone', { name }), onPress };
+      ? { icon: CircleCheck, color: 'primary', label: t('reminders.completion.markNotDone', { name }), onPress }
+      : { icon: Circle, color: 'outline', label: t('reminders.completion.markDone', { name }), onPress };
   }
 
   return (

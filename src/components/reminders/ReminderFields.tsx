@@ -58,6 +58,7 @@ export function ReminderFields({ form, previous, recordId = '', background }: Re
         label={t('reminders.form.dueDate')}
         valueText={dateText}
         icon={CalendarIcon}
+        background={background}
         error={errors.dueDate?.message}
         onPress={() => setIsPickerOpen(true)}
       >

@@ -43,7 +43,7 @@ export function useReminderEditor(recordId: string, previous: Reminder | undefin
 
   const saving = useMutation({
     async mutationFn(values: ReminderFormValues) {
-      await reminders.saveReminder(recordId, values, previous?.id);
+      await reminders.saveReminder(recordId, values, previous);
       await reminders.requestPermissionOnce();
     },
   });

@@ -13,7 +13,7 @@ import type { RecordSummary } from '../records/types';
 import type { ServiceContext } from '../ServiceContext';
 import { ServiceError } from '../ServiceError';
 import { createAlertService, type AlertService } from './alertService';
-import { listRecurrenceKeys } from './recurrence';
+import { getCurrentDueDate, listRecurrenceKeys } from './recurrence';
 import { applyCompletion, applyFormValues } from './reminderChanges';
 import type { Occurrence, Reminder } from './types';
 
@@ -32,8 +32,8 @@ export interface OccurrencePage {
 }
 
 export interface ReminderService extends AlertService {
-  /** Adds a reminder, or edits the one with `reminderId`. It does not prompt; see `requestPermissionOnce`. */
-  saveReminder(recordId: string, values: ReminderFormValues, reminderId?: string): Promise<void>;
+  /** Adds a reminder, or edits the one that the form `opened`. It does not prompt; see `requestPermissionOnce`. */
+  saveReminder(recordId: string, values: ReminderFormValues, opened?: Reminder): Promise<void>;
   deleteReminder(recordId: string, reminderId: string): Promise<void>;
   setOccurrenceDone(occurrence: Occurrence, isDone: boolean): Promise<void>;
   hasOpenReminders(): Promise<boolean>;
@@ -81,9 +81,17 @@ export function createReminderService(
   return {
     ...createAlertService(context, library),
 
-    saveReminder(recordId, values, reminderId) {
-      if (reminderId) return changeReminder(recordId, reminderId, (stored) => buildReminder(values, stored));
-      return records.changeRecord(recordId, ({ reminders }) => ({ reminders: [...reminders, buildReminder(values)] }));
+    saveReminder(recordId, values, opened) {
+      if (!opened) {
+        return records.changeRecord(recordId, ({ reminders }) => ({
+          reminders: [...reminders, buildReminder(values)],
+        }));
+      }
+      return changeReminder(recordId, opened.id, (stored) => {
+        // Sync may have completed an occurrence while the form was open. An untouched date must not move it back.
+        const isDateUntouched = values.dueDate === getCurrentDueDate(opened);
+        return buildReminder(isDateUntouched ? { ...values, dueDate: getCurrentDueDate(stored) } : values, stored);
+      });
     },
 
     deleteReminder: (recordId, reminderId) =>

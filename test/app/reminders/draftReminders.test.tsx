@@ -17,7 +17,7 @@ test('a proposed reminder can be edited and another added before the draft is sa
   const { app, id } = await openProposal();
   await pressByText('Policy ends');
   await enterText('Label (optional)', 'Cover ends');
-  await pressByLabel('Yearly');
+  await pressByText('Yearly');
   await pressByText('Done');
   await screen.findByText('Expiry · Jun 14 · Yearly');
   await pressByText('Add reminder');

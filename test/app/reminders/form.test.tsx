@@ -29,7 +29,7 @@ async function addReminder(dayLabel: RegExp): Promise<void> {
 
 async function saveForm(): Promise<void> {
   await pressByLabel('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Due date')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Due date')).not.toBeOnTheScreen());
 }
 
 test('the first reminder prompts for permission, and after a refusal is listed with the alerts-off banner', async () => {
@@ -55,7 +55,7 @@ test('allowing the prompt schedules the alert', async () => {
   const { notifier } = await openRecord();
   await addReminder(/March 26/);
   await waitFor(() => expect(notifier.scheduled).toMatchObject([{ at: new Date('2027-03-19T09:00') }]));
-  await waitFor(() => expect(screen.queryByText(ALERTS_OFF)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(ALERTS_OFF)).not.toBeOnTheScreen());
 });
 
 test('after one refusal on Android, only the banner prompts again', async () => {
@@ -95,10 +95,10 @@ test('a missing date, and a past one unless it is an expiry, show an error at th
   await pressByText('Add reminder');
   await pressByLabel('Save');
   expect(await screen.findByText('Choose a due date.')).toBeOnTheScreen();
-  await pressByLabel('Payment');
+  await pressByText('Payment');
   await chooseDate(/March 2$/);
   expect(await screen.findByText(/^Choose today or a later date/)).toBeOnTheScreen();
-  await pressByLabel('Expiry');
+  await pressByText('Expiry');
   expect(await screen.findByText(/the record shows as Expired/)).toBeOnTheScreen();
 });
 
@@ -130,7 +130,7 @@ test.each([
   const queryFlag = () => screen.queryByText('Expired Mar 2', { includeHiddenElements: true });
   await waitFor(() => expect(queryFlag()).toBeOnTheScreen());
   await clearFlag();
-  await waitFor(() => expect(queryFlag()).toBeNull());
+  await waitFor(() => expect(queryFlag()).not.toBeOnTheScreen());
 });
 
 test('marking a series done moves it to the next occurrence, and Undo moves it back', async () => {

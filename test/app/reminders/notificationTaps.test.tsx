@@ -37,7 +37,7 @@ test('a tap that launches a locked app opens its record after unlocking', async 
   notifier.tapNotification(id);
   await renderApp({ library });
   await screen.findByText('Retry');
-  expect(screen.queryByText(NOTE, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(NOTE, { includeHiddenElements: true })).not.toBeOnTheScreen();
   authenticator.result = 'succeeded';
   await pressByText('Retry');
   expect(await screen.findByText(NOTE)).toBeOnTheScreen();

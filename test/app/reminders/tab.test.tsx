@@ -27,7 +27,7 @@ test('the calendar marks both dates, and tapping one lists its reminders', async
   expect(screen.getAllByLabelText(/\d reminder/)).toHaveLength(2);
   await pressByLabel('Fri, March 26, 1 reminder');
   expect(await screen.findByLabelText('Decide, Renewal · Lease')).toBeOnTheScreen();
-  expect(screen.queryByText('Rent')).toBeNull();
+  expect(screen.queryByText('Rent')).not.toBeOnTheScreen();
 });
 
 test('a later month shows a repeat, and one tap returns to today', async () => {
@@ -63,14 +63,14 @@ test('a reminder becomes overdue when the app returns on a later day', async () 
 test('on a phone that was never asked, the banner prompts and then disappears', async () => {
   const { app } = await openTab([RENT], 'undetermined');
   await pressByText(ALERTS_OFF);
-  await waitFor(() => expect(screen.queryByText(ALERTS_OFF)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(ALERTS_OFF)).not.toBeOnTheScreen());
   expect([app.fakes.notifier.promptCount, app.fakes.system.settingsOpenCount]).toEqual([1, 0]);
 });
 
 test('without reminders there is no banner, and the empty state leads to Library', async () => {
   const { app } = await openTab([], 'undetermined');
   await screen.findByText('No reminders yet');
-  expect(screen.queryByText(ALERTS_OFF)).toBeNull();
+  expect(screen.queryByText(ALERTS_OFF)).not.toBeOnTheScreen();
   await pressByText('Choose a record');
   await waitFor(() => expect(app.getPathname()).toBe('/'));
 });

@@ -10,11 +10,7 @@ beforeEach(async () => {
 
 async function editReminder(recordId: string, changes: Partial<ReturnType<typeof createFormValues>>) {
   const reminder = await library.readReminder(recordId);
-  await library.services.reminders.saveReminder(
-    recordId,
-    { ...getReminderFormValues(reminder), ...changes },
-    reminder.id,
-  );
+  await library.services.reminders.saveReminder(recordId, { ...getReminderFormValues(reminder), ...changes }, reminder);
   return library.readReminder(recordId);
 }
 
@@ -68,7 +64,14 @@ test('completing and editing a series keeps its first due date as the anchor', a
   expect([reminder.dueDate, getCurrentDueDate(reminder)]).toEqual(['2027-01-31', '2027-03-31']);
 });
 
-test('a double tap completes one occurrence', async () => {
+test('an edit keeps an occurrence that was completed while its form was open', async () => {
+  const recordId = await library.saveReminders({ dueDate: '2027-03-31', repeat: 'monthly' });
+  const { reminder: opened } = await completeReminder(recordId);
+  await library.services.reminders.saveReminder(recordId, { ...getReminderFormValues(opened), label: 'Rent' }, opened);
+  expect(await library.readReminder(recordId)).toEqual({ ...opened, label: 'Rent', completedThrough: '2027-03-31' });
+});
+
+test('completing the same occurrence twice advances the series once', async () => {
   const recordId = await library.saveReminders({ dueDate: '2027-03-15', repeat: 'monthly' });
   await library.services.reminders.setOccurrenceDone(await completeReminder(recordId), true);
   expect(getCurrentDueDate(await library.readReminder(recordId))).toBe('2027-04-15');
@@ -95,9 +98,9 @@ test('a reminder that is done continues with its next occurrence when it is made
 
 test('editing a deleted reminder is refused', async () => {
   const recordId = await library.saveReminders({ dueDate: '2027-04-01' });
-  const { id } = await library.readReminder(recordId);
-  await library.services.reminders.deleteReminder(recordId, id);
+  const reminder = await library.readReminder(recordId);
+  await library.services.reminders.deleteReminder(recordId, reminder.id);
   await expect(
-    library.services.reminders.saveReminder(recordId, createFormValues({ dueDate: '2027-05-01' }), id),
+    library.services.reminders.saveReminder(recordId, createFormValues({ dueDate: '2027-05-01' }), reminder),
   ).rejects.toMatchObject({ code: 'reminderNotFound' });
 });

@@ -37,8 +37,8 @@ test('an alert that has fired does not come again on the due date, after a relau
   expect(await library.reconcileTimes()).toEqual([]);
 
   const { reminders } = await library.relaunch();
-  const { id } = await library.readReminder(recordId);
-  await reminders.saveReminder(recordId, createFormValues({ dueDate: '2027-04-01', label: 'Renamed' }), id);
+  const reminder = await library.readReminder(recordId);
+  await reminders.saveReminder(recordId, createFormValues({ dueDate: '2027-04-01', label: 'Renamed' }), reminder);
   expect(await library.reconcileTimes()).toEqual([]);
 });
 
@@ -46,11 +46,11 @@ test('choosing a shorter offset after an alert has fired gives another alert', a
   const recordId = await library.saveReminders({ dueDate: '2027-04-01' });
   await library.reconcileTimes();
   library.advanceClockTo('2027-03-26T12:00');
-  const { id } = await library.readReminder(recordId);
+  const reminder = await library.readReminder(recordId);
   await library.services.reminders.saveReminder(
     recordId,
     createFormValues({ dueDate: '2027-04-01', offsetDays: 1 }),
-    id,
+    reminder,
   );
   expect(await library.reconcileTimes()).toEqual(['2027-03-31 09:00']);
 });
