@@ -7,11 +7,13 @@ import { RecordEditor } from '@/components/editor/RecordEditor';
 import { useOpenedDraft, type EditorParams } from '@/hooks/editor/useOpenedDraft';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { hasErrorCode } from '@/services/ServiceError';
 import { radii, sizes, spacing } from '@/theme';
 
 export default function EditorScreen(): ReactElement {
   const params = useLocalSearchParams<EditorParams>();
   const { data: draft, error, refetch } = useOpenedDraft(params);
+  const isGone = hasErrorCode(error, 'recordNotFound') || hasErrorCode(error, 'draftNotFound');
 
   if (draft) return <RecordEditor key={draft.id} openedDraft={draft} />;
   return (
@@ -19,7 +21,11 @@ export default function EditorScreen(): ReactElement {
       <StackHeader navigationIcon="close" />
       <View style={styles.content}>
         {error ? (
-          <ErrorState title={t('editor.openFailed')} message={getErrorMessage(error)} onRetry={refetch} />
+          <ErrorState
+            title={t('editor.openFailed')}
+            message={getErrorMessage(error)}
+            onRetry={isGone ? undefined : refetch}
+          />
         ) : (
           <SkeletonGroup>
             <Skeleton height={sizes.inputHeight} radius={radii.input} />

@@ -17,7 +17,8 @@ interface ErrorStateProps {
   title: string;
   message?: string;
   icon?: LucideIcon;
-  onRetry(): void;
+  /** Omit it when another attempt cannot succeed. */
+  onRetry?(): void;
 }
 
 /** A card that replaces content that failed to load. The parent supplies the gutters. */
@@ -36,7 +37,7 @@ export function ErrorState({ title, message, icon = CircleAlert, onRetry }: Erro
           </Text>
         )}
       </View>
-      <Button icon={RotateCw} label={t('common.retry')} onPress={onRetry} />
+      {onRetry && <Button icon={RotateCw} label={t('common.retry')} onPress={onRetry} />}
     </Card>
   );
 }

@@ -155,3 +155,9 @@ test('a suggested category is shown, and created on Save', async () => {
   await screen.findByText('Record saved');
   expect(await app.services.categories.listCategories()).toMatchObject([{ name: 'Receipts', recordCount: 1 }]);
 });
+
+test('editing a deleted record says so, without Retry', async () => {
+  await renderApp({ initialUrl: '/editor?recordId=deleted' });
+  expect(await screen.findByText('This record has been deleted.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Retry')).not.toBeOnTheScreen();
+});
