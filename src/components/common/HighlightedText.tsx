@@ -13,8 +13,10 @@ interface HighlightedTextProps extends Omit<TextProps, 'children'> {
 
 export function HighlightedText({ text, ranges, ...props }: HighlightedTextProps): ReactElement {
   const { colors } = useAppTheme();
+  // Only body text has a heavier weight of its own typeface.
+  const isBodyText = props.variant?.startsWith('body') ?? true;
   const highlightStyle = [
-    styles.highlight,
+    isBodyText && styles.highlight,
     { backgroundColor: colors.searchHighlight, color: colors.onSearchHighlight },
   ];
   const segments: ReactNode[] = [];

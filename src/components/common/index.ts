@@ -29,6 +29,6 @@ export { Skeleton, SkeletonGroup, SkeletonList } from './Skeleton';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { ThumbnailFan } from './ThumbnailFan';
-export { showErrorToast, showToast, ToastHost, useIsToastVisible } from './Toast';
+export { showErrorToast, showToast, ToastHost } from './Toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';

@@ -31,7 +31,7 @@ export interface Editor extends LiveDraft {
 }
 
 export function useEditor(openedDraft: Draft): Editor {
-  const { drafts } = useServices();
+  const { drafts, reminders } = useServices();
   const playHaptic = useHaptics();
   const { id, title, note } = openedDraft;
   const liveDraft = useDraft(openedDraft);
@@ -47,7 +47,9 @@ export function useEditor(openedDraft: Draft): Editor {
   const saving = useMutation({
     async mutationFn(values: RecordFormValues) {
       await drafts.updateFields(id, values);
-      return drafts.saveDraft(id, setSaveProgress);
+      const result = await drafts.saveDraft(id, setSaveProgress);
+      if (liveDraft.draft.reminders.length > 0) await reminders.requestPermissionOnce();
+      return result;
     },
     onSettled: () => setSaveProgress(null),
   });
