@@ -50,7 +50,7 @@ export const settings = {
       assistant: {
         title: 'Assistant',
         when: 'Only after you consent',
-        sent: 'Your messages, recent conversation, category names, and excerpts from attachments and search results go straight to the AI provider you chose, with your key. That provider’s fees and policies apply.',
+        sent: 'These go straight to the AI provider you chose, with your key: your messages and recent conversation, category names, your language and today’s date, text excerpts from attachments, and the titles, reminders and text excerpts of the records it finds. That provider’s fees and policies apply.',
         kept: 'The files themselves are never sent, and your key goes to no one else.',
       },
       sharing: {
