@@ -57,6 +57,6 @@ test('a new phone gets everything back after signing in', async ({ app, browser,
   await newApp.evaluate((sheaf) => sheaf.waitForIndexing());
   await newPage.getByRole('tab', { name: 'Search' }).click();
   await newPage.getByRole('searchbox').or(newPage.getByRole('textbox')).fill('tenant');
-  await expect(newPage.getByRole('button', { name: /Apartment lease/ })).toBeVisible();
+  await expect(newPage.getByRole('button', { name: /Apartment lease Text in PDF/ })).toBeVisible();
   await newContext.close();
 });
