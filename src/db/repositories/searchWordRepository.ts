@@ -11,10 +11,11 @@ export interface EntryWords extends EntryKey {
 
 /** Returns the ids of those of `words` that are in the vocabulary. */
 export async function selectWordIds(sql: SqlExecutor, words: string[]): Promise<Map<string, number>> {
+  const hashesByWord = Object.fromEntries(words.map((word) => [word, hashWord(word)]));
   const [row] = await sql.getRows<{ pairs: string }>(
     `SELECT json_group_array(json_array(word, search_word.id)) AS pairs
-     FROM json_each(?) CROSS JOIN search_word ON hash = value ->> 1 AND word = value ->> 0`,
-    [JSON.stringify([...new Set(words)].map((word) => [word, hashWord(word)]))],
+     FROM json_each(?) CROSS JOIN search_word ON hash = value AND word = key`,
+    [JSON.stringify(hashesByWord)],
   );
   return new Map(JSON.parse(row?.pairs ?? '[]'));
 }

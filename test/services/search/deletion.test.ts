@@ -56,7 +56,7 @@ test('removing a part leaves none of its unique words in any file', async () => 
 });
 
 test('deleted words are gone from a library whose tables have split and merged many pages', async () => {
-  const word = fc.stringMatching(/^[g-z]{9,14}$/);
+  const word = fc.string({ unit: fc.constantFrom(...'ghijklmnopqrstuvwxyz'), minLength: 9, maxLength: 14 });
   const wordLists = fc.sample(fc.array(word, { minLength: 60, maxLength: 120 }), {
     seed: 1,
     numRuns: 60,
