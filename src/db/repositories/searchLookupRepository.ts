@@ -3,13 +3,15 @@ import type { Postings, VocabularyWord } from '@/services/search/types';
 
 import { buildSql, joinSql, type SqlFragment } from '../sqlFragment';
 import { getLetterMask } from '../wordKeys';
+import { TITLE_ENTRY_NUMBER } from './searchEntryRepository';
 
 /** A transposition changes three of a word's bigrams. */
 const MAX_BIGRAMS_PER_EDIT = 3;
 
-/** An FTS5 query for the padded words that contain one of `fragments`, which have at least three characters. */
-function createFragmentQuery(fragments: string[]): string {
-  return fragments.map((fragment) => `"${fragment.replaceAll('"', '""')}"`).join(' OR ');
+/** An FTS5 query for the padded words that contain every fragment of some group. Each has three characters or more. */
+function createFragmentQuery(fragmentGroups: string[][]): string {
+  const quoteFragment = (fragment: string) => `"${fragment.replaceAll('"', '""')}"`;
+  return fragmentGroups.map((group) => group.map(quoteFragment).join(' AND ')).join(' OR ');
 }
 
 /**
@@ -25,11 +27,13 @@ export async function selectPostings(
     WITH word AS MATERIALIZED (
       SELECT value AS id FROM json_each(${JSON.stringify(wordIds)})
       UNION ALL
-      SELECT rowid FROM search_word_trigram(${createFragmentQuery(fragments)})
+      SELECT rowid FROM search_word_trigram(${createFragmentQuery(fragments.map((fragment) => [fragment]))})
       LIMIT ${maxWordCount}),
     posting AS NOT MATERIALIZED (
       SELECT record_sequence, entry_number FROM word CROSS JOIN search_posting ON word_id = word.id)
-    SELECT (SELECT json_object('sequences', json_group_array(record_sequence), 'numbers', json_group_array(entry_number))
+    SELECT (SELECT json_object(
+        'sequences', json_group_array(record_sequence), 'numbers', json_group_array(entry_number),
+        'titleSequences', json_group_array(record_sequence) FILTER (WHERE entry_number = ${TITLE_ENTRY_NUMBER}))
       FROM posting) AS postings
     WHERE (SELECT count(*) FROM word) < ${maxWordCount}
       AND NOT EXISTS (SELECT 1 FROM posting LIMIT 1 OFFSET ${maxPostingCount})`;
@@ -44,19 +48,19 @@ function buildBitCountLimit(bits: SqlFragment, maxCount: number): SqlFragment {
 
 export interface Similarity {
   word: string;
-  maxEditCount: number;
+  maxEditCount: 1 | 2;
   /** With false, the edited word may also be inside a longer one. */
   isWholeWord: boolean;
 }
 
 /**
- * Returns the words that contain one of `fragments` and enough of the letters and bigrams of `word`.
+ * Returns the words that contain one of `fragmentGroups` and enough of the letters and bigrams of `word`.
  * These tests are cheap, and every similar word passes them, so that few edit distances need computing.
  */
 export async function selectSimilarWordCandidates(
   sql: SqlExecutor,
   { word, maxEditCount, isWholeWord }: Similarity,
-  fragments: string[],
+  fragmentGroups: string[][],
 ): Promise<VocabularyWord[]> {
   const mask = getLetterMask(word);
   const text = isWholeWord ? buildSql`' ' || word || ' '` : buildSql`word`;
@@ -72,7 +76,7 @@ export async function selectSimilarWordCandidates(
   ];
   const statement = buildSql`
     SELECT json_group_array(json_object('id', id, 'word', word)) AS words
-    FROM search_word_trigram(${createFragmentQuery(fragments)}) AS hit CROSS JOIN search_word ON id = hit.rowid
+    FROM search_word_trigram(${createFragmentQuery(fragmentGroups)}) AS hit CROSS JOIN search_word ON id = hit.rowid
     WHERE ${joinSql('AND', conditions)}`;
   const [row] = await sql.getRows<{ words: string }>(statement.text, statement.parameters);
   return JSON.parse(row?.words ?? '[]');

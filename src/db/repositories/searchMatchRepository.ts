@@ -23,19 +23,8 @@ function buildCloseWordList(term: SearchTerm): SqlFragment {
   return buildSqlList(term.closeWords.map((word) => word.id));
 }
 
-function filterPostings(
-  { sequences, numbers }: Postings,
-  isKept: (sequence: number, number: number) => boolean,
-): Postings {
-  const indexes = [...sequences.keys()].filter((index) => isKept(sequences[index]!, numbers[index]!));
-  return { sequences: indexes.map((index) => sequences[index]!), numbers: indexes.map((index) => numbers[index]!) };
-}
-
 function buildTitleCondition(term: SearchTerm): SqlFragment {
-  if (term.postings) {
-    const { sequences } = filterPostings(term.postings, (_, number) => number === TITLE_ENTRY_NUMBER);
-    return buildSql`found.sequence IN ${buildSqlList(sequences)}`;
-  }
+  if (term.postings) return buildSql`found.sequence IN ${buildSqlList(term.postings.titleSequences)}`;
   const hasPattern = buildPatternCondition(buildSql`found.title`, term);
   if (term.closeWords.length === 0) return hasPattern;
   return buildSql`${hasPattern} OR found.sequence IN (SELECT record_sequence FROM search_posting
@@ -43,15 +32,19 @@ function buildTitleCondition(term: SearchTerm): SqlFragment {
 }
 
 function buildEntryCondition(term: SearchTerm): SqlFragment {
-  if (term.postings) {
-    const { sequences, numbers } = term.postings;
-    const keys = sequences.map((sequence, index) => `${sequence}/${numbers[index]}`);
-    return buildSql`printf('%d/%d', entry.record_sequence, entry.number) IN ${buildSqlList(keys)}`;
-  }
   const hasPattern = buildPatternCondition(buildSql`entry.text`, term);
   if (term.closeWords.length === 0) return hasPattern;
   return buildSql`${hasPattern} OR EXISTS (SELECT 1 FROM search_posting WHERE word_id IN ${buildCloseWordList(term)}
     AND record_sequence = entry.record_sequence AND entry_number = entry.number)`;
+}
+
+/** The entry is among the postings of the records in `keptSequences`. */
+function buildPostingCondition({ sequences, numbers }: Postings, keptSequences: Set<number>): SqlFragment {
+  const keys: string[] = [];
+  sequences.forEach((sequence, index) => {
+    if (keptSequences.has(sequence)) keys.push(`${sequence}/${numbers[index]}`);
+  });
+  return buildSql`entry.record_sequence || '/' || entry.number IN ${buildSqlList(keys)}`;
 }
 
 /** The term occurs in the record's note, filenames or pages. */
@@ -129,12 +122,10 @@ export async function selectMatchLocations(
   maxCountPerRecord: number,
 ): Promise<MatchLocation[]> {
   const sequenceSet = new Set(sequences);
-  const scores = terms
-    .map((term) => ({
-      ...term,
-      postings: term.postings && filterPostings(term.postings, (sequence) => sequenceSet.has(sequence)),
-    }))
-    .map((term) => buildSql`iif(${buildEntryCondition(term)}, iif(${buildTitleCondition(term)}, 1, 2), 0)`);
+  const scores = terms.map((term) => {
+    const hasTerm = term.postings ? buildPostingCondition(term.postings, sequenceSet) : buildEntryCondition(term);
+    return buildSql`iif(${hasTerm}, iif(${buildTitleCondition(term)}, 1, 2), 0)`;
+  });
   const isInScope =
     scope === 'title' ? buildSql`number = ${TITLE_ENTRY_NUMBER}` : buildSql`number > ${TITLE_ENTRY_NUMBER}`;
   const { text, parameters } = buildSql`

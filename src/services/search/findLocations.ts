@@ -5,7 +5,7 @@ import {
 } from '@/db/repositories/searchMatchRepository';
 import type { SqlExecutor } from '@/device/SqliteConnection';
 
-import { createTermLookup } from './createTermLookup';
+import { lookUpTerms } from './lookUpTerms';
 import { createMatchFinder, type MatchFinder } from './matchRanges';
 import type { ParsedQuery } from './parseQuery';
 import type { SearchCursor, SearchPage, SearchScope, SearchTerm } from './types';
@@ -56,7 +56,6 @@ export async function findLocations(
   cursor: SearchCursor | null,
   pageSize: number,
 ): Promise<LocationPage> {
-  const lookUpTerms = createTermLookup(sql);
   const locations: RankedLocation[] = [];
   const listedRecords = [...(cursor?.listedRecords ?? [])];
   let nextCursor = cursor;
@@ -68,7 +67,7 @@ export async function findLocations(
     previousTerms = levelTerms;
     if (isSkipped) continue;
 
-    const { terms, candidates } = await lookUpTerms(levelTerms);
+    const { terms, candidates } = await lookUpTerms(sql, levelTerms);
     const findMatches = createMatchFinder(terms);
     const excludedSequences = listedRecords
       .filter((record) => record.levelIndex < levelIndex)

@@ -1,3 +1,4 @@
+import { createReadCache } from '@/db/createReadCache';
 import { hasMatchingPage, selectMatchingPages } from '@/db/repositories/searchMatchRepository';
 
 import type { LibraryService } from '../records/libraryService';
@@ -42,6 +43,9 @@ export function createSearchService(
   { database, libraryFiles }: ServiceContext,
   { library }: { library: LibraryService },
 ): SearchService {
+  // A keystroke changes only the last word, so the lookups for the other words repeat.
+  const beginCachedReads = createReadCache(database);
+
   function createHit(location: RankedLocation, record: RecordSummary, excerptLength: number): SearchHit {
     const { field, part, page, sourceText, findMatches, isCloseMatch } = location;
     return {
@@ -70,7 +74,7 @@ export function createSearchService(
       const { pageSize = DEFAULT_PAGE_SIZE, excerptLength = DEFAULT_EXCERPT_LENGTH } = options;
       const parsedQuery = parseQuery(query);
       if (parsedQuery.terms.length === 0) return { hits: [], nextCursor: null, hasMoreExactHits: false };
-      const { locations, ...paging } = await findLocations(database, parsedQuery, cursor, pageSize);
+      const { locations, ...paging } = await findLocations(await beginCachedReads(), parsedQuery, cursor, pageSize);
       const records = await library.getSummaries(locations.map((location) => location.recordId));
       const hits = locations.flatMap((location) => {
         // The record is missing when it was deleted between the two reads.

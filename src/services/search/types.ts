@@ -44,6 +44,8 @@ export interface VocabularyWord {
 export interface Postings {
   sequences: number[];
   numbers: number[];
+  /** The records whose title is among the entries. */
+  titleSequences: number[];
 }
 
 /** A query word, which an entry contains when it has one of `patterns` or one of `closeWords`. */

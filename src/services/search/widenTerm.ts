@@ -25,23 +25,34 @@ function isEligible(word: string): boolean {
   );
 }
 
-/**
- * Returns fragments of which one survives any `maxEditCount` edits of `pattern`: of one more segment than edits,
- * one is untouched, unless a transposition has replaced its first character with the one before.
- */
-function getSurvivingFragments(pattern: string, maxEditCount: number): string[] {
-  const segmentCount = maxEditCount + 1;
-  return Array.from({ length: segmentCount }).flatMap((_, index) => {
-    const start = Math.floor((index * pattern.length) / segmentCount);
-    const segment = pattern.slice(start, Math.floor(((index + 1) * pattern.length) / segmentCount));
-    return index === 0 ? [segment] : [segment, pattern.charAt(start - 1) + segment.slice(1)];
-  });
+/** Returns groups of fragments. After any one edit of `pattern`, all fragments of some group survive. */
+function getSurvivorsOfOneEdit(pattern: string): string[][] {
+  const middle = Math.floor(pattern.length / 2);
+  const [before, center, after] = [pattern.slice(0, middle), pattern.charAt(middle), pattern.slice(middle + 1)];
+  const transposed = [[before + after.charAt(0)], [before.slice(-1) + after]];
+  return [[before + center], [center + after], [before, after], ...transposed];
+}
+
+/** Of three segments one survives two edits, unless a transposition has replaced its first character. */
+function getSurvivorsOfTwoEdits(pattern: string): string[][] {
+  // The outer segments get the spare characters, because the beginnings and endings of words vary least.
+  const middleLength = Math.floor(pattern.length / 3);
+  const start = Math.floor((pattern.length - middleLength) / 2);
+  const end = start + middleLength;
+  return [
+    [pattern.slice(0, start)],
+    [pattern.slice(start, end)],
+    [pattern.slice(end)],
+    [pattern.charAt(start - 1) + pattern.slice(start + 1, end)],
+    [pattern.charAt(end - 1) + pattern.slice(end + 1)],
+  ];
 }
 
 async function findSimilarWords(sql: SqlExecutor, similarity: Similarity): Promise<VocabularyWord[]> {
   const { word, maxEditCount, isWholeWord } = similarity;
   const pattern = isWholeWord ? ` ${word} ` : word;
-  const candidates = await selectSimilarWordCandidates(sql, similarity, getSurvivingFragments(pattern, maxEditCount));
+  const fragmentGroups = maxEditCount === 1 ? getSurvivorsOfOneEdit(pattern) : getSurvivorsOfTwoEdits(pattern);
+  const candidates = await selectSimilarWordCandidates(sql, similarity, fragmentGroups);
   return candidates.filter(
     (candidate) => !candidate.word.includes(word) && containsWithinEdits(` ${candidate.word} `, pattern, maxEditCount),
   );

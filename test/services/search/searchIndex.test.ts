@@ -126,3 +126,11 @@ describe('the rows that a change writes do not depend on the pages already store
     expect(changeCounts[1]).toBe(changeCounts[0]);
   });
 });
+
+test('repeating a search shows a page that was stored in between', async () => {
+  const library = await openSearchLibrary();
+  const record = await library.addRecord(createPagedRecord('Lease', 'rent'));
+  await library.findHits('deposit');
+  await writePage(library, record, 2, 'deposit');
+  expect(await library.findTitles('deposit')).toEqual(['Lease']);
+});

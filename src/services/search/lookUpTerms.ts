@@ -1,10 +1,9 @@
-import { TITLE_ENTRY_NUMBER } from '@/db/repositories/searchEntryRepository';
 import { selectPostings } from '@/db/repositories/searchLookupRepository';
 import type { SqlExecutor } from '@/device/SqliteConnection';
 
 import { extractWords } from './extractWords';
 import { joinNumbers } from './foldText';
-import type { Postings, SearchScope, SearchTerm } from './types';
+import type { SearchScope, SearchTerm } from './types';
 
 /** A term beyond these limits is in so many records that reading the newest ones fills a page sooner. */
 const LOOKUP_LIMITS = { maxWordCount: 1500, maxPostingCount: 8000 };
@@ -44,36 +43,21 @@ function isDecidedByFragments({ patterns, joinsNumbers }: SearchTerm, fragments:
   );
 }
 
-/** Returns a function that narrows a search through the index. It reads the postings of each term once. */
-export function createTermLookup(sql: SqlExecutor): (terms: SearchTerm[]) => Promise<LookupResult> {
-  const postingsByKey = new Map<string, Postings | null>();
-
-  async function readPostings(fragments: string[], wordIds: number[]): Promise<Postings | null> {
-    const key = JSON.stringify([fragments, wordIds]);
-    if (!postingsByKey.has(key))
-      postingsByKey.set(key, await selectPostings(sql, { fragments, wordIds }, LOOKUP_LIMITS));
-    return postingsByKey.get(key) ?? null;
+/** Narrows a search through the index. */
+export async function lookUpTerms(sql: SqlExecutor, queryTerms: SearchTerm[]): Promise<LookupResult> {
+  const candidates: LookupResult['candidates'] = { title: null, content: null };
+  // Longer words are rarer.
+  const terms = [...queryTerms].sort((first, second) => second.patterns[0]!.length - first.patterns[0]!.length);
+  for (const [index, term] of terms.entries()) {
+    const fragments = term.patterns.map((pattern) => getLookupFragment(pattern, term.joinsNumbers));
+    if (!fragments.every((fragment) => fragment !== null)) continue;
+    const wordIds = term.closeWords.map((word) => word.id);
+    const postings = await selectPostings(sql, { fragments, wordIds }, LOOKUP_LIMITS);
+    if (!postings) continue;
+    if (isDecidedByFragments(term, fragments)) terms[index] = { ...term, postings };
+    candidates.title = intersect(postings.titleSequences, candidates.title);
+    candidates.content = intersect(postings.sequences, candidates.content);
+    if (candidates.content.length === 0) break;
   }
-
-  return async (queryTerms) => {
-    const candidates: LookupResult['candidates'] = { title: null, content: null };
-    // Longer words are rarer.
-    const terms = [...queryTerms].sort((first, second) => second.patterns[0]!.length - first.patterns[0]!.length);
-    for (const [index, term] of terms.entries()) {
-      const fragments = term.patterns.map((pattern) => getLookupFragment(pattern, term.joinsNumbers));
-      if (!fragments.every((fragment) => fragment !== null)) continue;
-      const postings = await readPostings(
-        fragments,
-        term.closeWords.map((word) => word.id),
-      );
-      if (!postings) continue;
-      if (isDecidedByFragments(term, fragments)) terms[index] = { ...term, postings };
-      const { sequences, numbers } = postings;
-      const titleSequences = sequences.filter((_, postingIndex) => numbers[postingIndex] === TITLE_ENTRY_NUMBER);
-      candidates.title = intersect(titleSequences, candidates.title);
-      candidates.content = intersect(sequences, candidates.content);
-      if (candidates.content.length === 0) break;
-    }
-    return { terms, candidates };
-  };
+  return { terms, candidates };
 }
