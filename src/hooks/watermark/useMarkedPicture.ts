@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useAdapters } from '@/device/AdaptersContext';
 import type { PagePreview } from '@/services/watermark/pagePreviews';
 import { recordPage } from '@/services/watermark/drawing/recordPage';
-import { decodeImage } from '@/services/watermark/drawing/skiaResources';
+import { loadImage } from '@/services/watermark/drawing/skiaResources';
 import type { MarkStyle } from '@/services/watermark/types';
 import { shrinkToFit, type Rectangle, type Size } from '@/utils/geometry';
 
@@ -28,7 +28,7 @@ export function useMarkedPicture(
     height: window.height * window.scale,
   });
 
-  const image = useMemo(() => decodeImage(drawing, bytes), [drawing, bytes]);
+  const image = useMemo(() => loadImage(drawing, bytes), [drawing, bytes]);
   const page = useMemo(() => {
     const content = { image, sourceSize: raster.sourceSize, redactions: redactions ?? [] };
     const style = { label, opacity, color, density, isGrayscale, seed };

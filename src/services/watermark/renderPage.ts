@@ -5,7 +5,7 @@ import type { Rectangle, Size } from '@/utils/geometry';
 
 import type { ServiceContext } from '../ServiceContext';
 import { recordPage } from './drawing/recordPage';
-import { decodeImage, renderImage, withResources } from './drawing/skiaResources';
+import { loadImage, renderImage, withResources } from './drawing/skiaResources';
 import { limitPixelCount, writePageRaster } from './pageRaster';
 import { getPdfImageSize, getPdfSlices } from './pdfLayout';
 import type { ExportFormat, ImageFile, MarkStyle, SourcePage } from './types';
@@ -53,7 +53,7 @@ export async function renderPage(context: ServiceContext, job: PageJob): Promise
 
   const size: Size = { width: raster.width, height: raster.height };
   const picture = withResources((track) => {
-    const image = track(decodeImage(drawing, rasterBytes));
+    const image = track(loadImage(drawing, rasterBytes));
     return recordPage(drawing, typography, { image, sourceSize: raster.sourceSize, redactions }, style, size);
   });
   try {

@@ -1,26 +1,6 @@
-import type { PageText } from '@/services/records/types';
 import { findSensitiveDetails, isSameDetail, type SensitiveDetail } from '@/services/watermark/sensitiveDetails';
 
-const CHARACTER_WIDTH = 0.01;
-const LINE_PITCH = 0.05;
-
-/** Lays `lines` out in a fixed-width font, so that a run of spaces is a gap between columns. */
-function createPageText(...lines: string[]): PageText {
-  let lineStart = 0;
-  const wordBoxes = lines.flatMap((line, lineIndex) => {
-    const boxes = [...line.matchAll(/\S+/g)].map(({ index, 0: word }) => ({
-      start: lineStart + index,
-      end: lineStart + index + word.length,
-      x: 0.1 + index * CHARACTER_WIDTH,
-      y: 0.1 + lineIndex * LINE_PITCH,
-      width: word.length * CHARACTER_WIDTH,
-      height: 0.02,
-    }));
-    lineStart += line.length + 1;
-    return boxes;
-  });
-  return { page: 1, text: lines.join('\n'), wordBoxes };
-}
+import { createPageText } from './support';
 
 function findDetails(line: string): [SensitiveDetail['kind'], string][] {
   return findSensitiveDetails(createPageText(line)).map(({ kind, text }) => [kind, text]);

@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 
 import { DEFAULT_WATERMARK_OPTIONS, type WatermarkOptions } from '@/forms/watermarkForm';
-import type { RecordDetail } from '@/services/records/types';
+import type { PageText, RecordDetail } from '@/services/records/types';
 import type { ExportRequest } from '@/services/watermark/types';
 import type { Rectangle, Size } from '@/utils/geometry';
 
@@ -13,6 +13,8 @@ import { loadSharp } from '../../support/node/createSharpDecoder';
 import { openTestLibrary, type TestLibrary } from '../../support/openTestLibrary';
 
 export const PURPOSE = 'For rental application only';
+const CHARACTER_WIDTH = 0.01;
+const LINE_PITCH = 0.05;
 
 export interface ExportInput extends Partial<WatermarkOptions> {
   purpose?: string;
@@ -63,6 +65,24 @@ export async function createFlatImage(
     .jpeg()
     .toBuffer();
   return { filename: 'page.jpg', mime: 'image/jpeg', bytes };
+}
+
+/** Lays `lines` out in a fixed-width font, so that a run of spaces is a gap between columns. */
+export function createPageText(...lines: string[]): PageText {
+  let lineStart = 0;
+  const wordBoxes = lines.flatMap((line, lineIndex) => {
+    const boxes = [...line.matchAll(/\S+/g)].map(({ index, 0: word }) => ({
+      start: lineStart + index,
+      end: lineStart + index + word.length,
+      x: 0.1 + index * CHARACTER_WIDTH,
+      y: 0.1 + lineIndex * LINE_PITCH,
+      width: word.length * CHARACTER_WIDTH,
+      height: 0.02,
+    }));
+    lineStart += line.length + 1;
+    return boxes;
+  });
+  return { page: 1, text: lines.join('\n'), wordBoxes };
 }
 
 export interface Pixels extends Size {

@@ -23,7 +23,8 @@ type Channels = ArrayLike<number>;
 
 /** Returns the luminance of the red, green and blue values that start at `offset`, on their own scale. */
 export function getLuminance(channels: Channels, offset = 0): number {
-  return LUMINANCE_WEIGHTS.reduce((sum, weight, index) => sum + weight * (channels[offset + index] ?? 0), 0);
+  const [red, green, blue] = LUMINANCE_WEIGHTS;
+  return red * (channels[offset] ?? 0) + green * (channels[offset + 1] ?? 0) + blue * (channels[offset + 2] ?? 0);
 }
 
 /** A pale tint of a dark color, or a dark shade of a light one. */

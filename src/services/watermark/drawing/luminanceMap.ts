@@ -4,11 +4,11 @@ import type { SkiaApi } from '@/device/Drawing';
 import { scaleSize, type Size } from '@/utils/geometry';
 
 import { getLuminance } from './ink';
-import { renderImage, withResources } from './skiaResources';
+import { readRgba, renderImage, withResources } from './skiaResources';
 
-const SAMPLES_PER_EM = 8;
+const SAMPLES_PER_EM = 6;
 /** In samples. Wide enough to merge printed text into its paper, and narrow enough to follow the edge of a card. */
-const BLUR_SIGMA = 2.5;
+const BLUR_SIGMA = 2;
 
 /** Returns the page's local luminance, from 0 to 1, at a point in em. */
 export type LuminanceMap = (point: SkPoint) => number;
@@ -19,7 +19,7 @@ export function createLuminanceMap(
   pageSize: Size,
   drawPage: (canvas: SkCanvas, size: Size) => void,
 ): LuminanceMap {
-  const { Skia, AlphaType, ColorType, TileMode } = skia;
+  const { Skia, TileMode } = skia;
   const size = scaleSize(pageSize, SAMPLES_PER_EM);
 
   const pixels = withResources((track) => {
@@ -31,9 +31,8 @@ export function createLuminanceMap(
       canvas.restore();
     });
     // The blur fades the edges to transparent, which unpremultiplying undoes.
-    return track(image).readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul });
+    return readRgba(skia, track(image));
   });
-  if (!pixels) throw new Error(`Skia could not read ${size.width} x ${size.height} pixels.`);
 
   const getIndex = (position: number, count: number) =>
     Math.max(0, Math.min(count - 1, Math.floor(position * SAMPLES_PER_EM)));

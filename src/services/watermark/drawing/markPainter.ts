@@ -10,9 +10,8 @@ import type { LuminanceMap } from './luminanceMap';
 import { layOutRows, type MarkRow } from './rowLayout';
 import type { Track } from './skiaResources';
 import { createStamp } from './stamp';
+import { traceOutlines, type LineOutline } from './stampOutline';
 
-/** The largest distance between two vertices of the mesh, in em. */
-const MESH_STEP = 0.65;
 /** A page wider than this is sized as if it had this aspect ratio, so that a panorama gets several rows. */
 const MAX_ASPECT_RATIO = 1.6;
 /** Bounds the number of rows on a page that is only a sliver. */
@@ -48,22 +47,25 @@ export function createMarkPainter(
   const texture = track(stamp.image);
   const texelsPerEm = { x: texture.width() / stamp.width, y: texture.height() / stamp.height };
   const rows = layOutRows(getPageSizeInEm(size), stamp, style);
-  const stripCount = Math.ceil(stamp.height / MESH_STEP);
+  const outlines = traceOutlines(skia, stamp);
   const paint = track(Skia.Paint());
-  paint.setShader(
-    track(texture.makeShaderOptions(TileMode.Repeat, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)),
-  );
+  paint.setShader(track(texture.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)));
 
-  function createStrip(row: MarkRow, stripIndex: number, getPageLuminance: LuminanceMap): SkVertices {
+  /** The outline is empty at its ends, so the triangles that join two repeats of the stamp have no area. */
+  function createStrip(row: MarkRow, outline: LineOutline, getPageLuminance: LuminanceMap): SkVertices {
     const positions: SkPoint[] = [];
     const texels: SkPoint[] = [];
     const colors: SkColor[] = [];
-    const edges = [stripIndex, stripIndex + 1].map((index) => (stamp.height * index) / stripCount);
-    for (let along = row.start; along < row.end + MESH_STEP; along += MESH_STEP) {
-      for (const across of edges) {
-        const point = row.getPagePoint(along, across);
+    const columnWidth = stamp.width / outline.length;
+    const step = columnWidth * row.stretch;
+    const lastIndex = Math.ceil((row.end - row.offset) / step);
+    for (let index = Math.floor((row.start - row.offset) / step); index <= lastIndex; index += 1) {
+      const column = index - Math.floor(index / outline.length) * outline.length;
+      const { top = 0, bottom = 0 } = outline[column] ?? {};
+      for (const across of [top, bottom]) {
+        const point = row.getPagePoint(row.offset + index * step, across);
         positions.push({ x: point.x * emPixels, y: point.y * emPixels });
-        texels.push({ x: row.getStampPosition(along) * texelsPerEm.x, y: across * texelsPerEm.y });
+        texels.push({ x: column * columnWidth * texelsPerEm.x, y: across * texelsPerEm.y });
         colors.push(pickInk(getPageLuminance(point), style.opacity * row.tone));
       }
     }
@@ -72,8 +74,8 @@ export function createMarkPainter(
 
   return (canvas, getPageLuminance) => {
     for (const row of rows) {
-      for (let stripIndex = 0; stripIndex < stripCount; stripIndex += 1) {
-        canvas.drawVertices(track(createStrip(row, stripIndex, getPageLuminance)), BlendMode.Modulate, paint);
+      for (const outline of outlines) {
+        canvas.drawVertices(track(createStrip(row, outline, getPageLuminance)), BlendMode.Modulate, paint);
       }
     }
   };

@@ -57,6 +57,7 @@ export function recordPage(
     function drawImage(canvas: SkCanvas, target: Size, isSmooth: boolean): void {
       const filter = isSmooth ? FilterMode.Linear : FilterMode.Nearest;
       const mipmap = isSmooth ? MipmapMode.Linear : MipmapMode.None;
+      canvas.drawColor(Skia.Color('white'));
       canvas.drawImageRectOptions(image, getBounds(imageSize), getBounds(target), filter, mipmap, imagePaint);
     }
 

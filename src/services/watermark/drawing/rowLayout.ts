@@ -22,15 +22,17 @@ const WAVELENGTH: Range = [11, 16];
 const SINGLE_LINE_HEIGHT = 1.25;
 
 export interface MarkRow {
-  /** The stretch of the row that crosses the page. */
+  /** The span of the row that crosses the page. */
   start: number;
   end: number;
+  /** Where along the row a repeat of the stamp begins. */
+  offset: number;
+  /** A factor for the stamp's width. */
+  stretch: number;
   /** A factor for the opacity. */
   tone: number;
   /** Returns the point of the page that lies `along` the row and `across` it, down from its top edge. */
   getPagePoint(along: number, across: number): SkPoint;
-  /** Returns the horizontal position in the repeating stamp. */
-  getStampPosition(along: number): number;
 }
 
 /** Returns where a row at distance `top` from the origin enters and leaves the page, grown by `margin`. */
@@ -50,19 +52,18 @@ export function layOutRows(page: Size, stamp: Size, { density, seed }: Pick<Mark
   const pitch = tokens.watermark.rowPitchToFontSizeRatio[density] + stamp.height - SINGLE_LINE_HEIGHT;
 
   function createRow(top: number): MarkRow {
-    const offset = pick([0, stamp.width]);
-    const stretch = pick(STRETCH);
     const amplitude = pick(WAVE_AMPLITUDE);
     const frequency = (2 * Math.PI) / pick(WAVELENGTH);
     const phase = pick([0, 2 * Math.PI]);
     return {
       ...clipRow(top, page, stamp.height + amplitude),
+      offset: pick([0, stamp.width]),
+      stretch: pick(STRETCH),
       tone: pick(TONE),
       getPagePoint(along, across) {
         const distance = top + across + amplitude * Math.sin(along * frequency + phase);
         return { x: along * COSINE - distance * SINE, y: along * SINE + distance * COSINE };
       },
-      getStampPosition: (along) => offset + along / stretch,
     };
   }
 

@@ -36,15 +36,17 @@ export function renderImage({ Skia }: SkiaApi, { width, height }: Size, draw: (c
   });
 }
 
-/** Decodes once, onto white. Skia's own image is lazy, and would decode again for each draw. */
-export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
-  return withResources((track) => {
-    const image = skia.Skia.Image.MakeImageFromEncoded(track(skia.Skia.Data.fromBytes(bytes)));
-    if (!image) throw new ServiceError('imageUnreadable');
-    track(image);
-    return renderImage(skia, { width: image.width(), height: image.height() }, (canvas) => {
-      canvas.clear(skia.Skia.Color('white'));
-      canvas.drawImage(image, 0, 0);
-    });
-  });
+/** The caller disposes of the image. */
+export function loadImage({ Skia }: SkiaApi, bytes: Uint8Array): SkImage {
+  const image = withResources((track) => Skia.Image.MakeImageFromEncoded(track(Skia.Data.fromBytes(bytes))));
+  if (!image) throw new ServiceError('imageUnreadable');
+  return image;
+}
+
+/** Returns four bytes for each pixel: red, green, blue and alpha, not premultiplied. */
+export function readRgba({ AlphaType, ColorType }: SkiaApi, image: SkImage): ArrayLike<number> {
+  const size = { width: image.width(), height: image.height() };
+  const pixels = image.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul });
+  if (!pixels) throw new Error(`Skia could not read ${size.width} x ${size.height} pixels.`);
+  return pixels;
 }

@@ -18,6 +18,7 @@ const WRAPPED_SCALE = 0.8;
 /** One repeat of the label in white, with the gap that follows it. `width` and `height` are in em. */
 export interface Stamp extends Size {
   image: SkImage;
+  lineCount: number;
 }
 
 function createParagraph({ Skia, FontWeight }: SkiaApi, typography: Typography, label: string): SkParagraph {
@@ -58,6 +59,6 @@ export function createStamp(skia: SkiaApi, typography: Typography, label: string
       canvas.scale((size.width / width) * emPerUnit, (size.height / height) * emPerUnit);
       paragraph.paint(canvas, REPEAT_GAP / 2 / emPerUnit, 0);
     });
-    return { image, width, height };
+    return { image, width, height, lineCount: paragraph.getLineMetrics().length };
   });
 }
