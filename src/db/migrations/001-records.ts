@@ -1,3 +1,9 @@
+function addToRecordTotal(row: 'old' | 'new', change: number): string {
+  return `
+    INSERT INTO record_total VALUES (coalesce(${row}.category_id, ''), ${row}.archived, ${change})
+    ON CONFLICT DO UPDATE SET record_count = record_count + excluded.record_count;`;
+}
+
 export const createRecordTables = `
   CREATE TABLE setting (
     key TEXT PRIMARY KEY,
@@ -23,6 +29,19 @@ export const createRecordTables = `
   ) STRICT;
   CREATE INDEX record_by_date ON record (archived, created_at);
   CREATE INDEX record_by_category ON record (category_id, archived, created_at);
+
+  -- Counts that triggers maintain, so that no screen counts rows. category_id is '' for records without one.
+  CREATE TABLE record_total (
+    category_id TEXT NOT NULL,
+    archived INTEGER NOT NULL,
+    record_count INTEGER NOT NULL,
+    PRIMARY KEY (category_id, archived)
+  ) STRICT, WITHOUT ROWID;
+  CREATE TRIGGER record_inserted AFTER INSERT ON record BEGIN ${addToRecordTotal('new', 1)} END;
+  CREATE TRIGGER record_deleted AFTER DELETE ON record BEGIN ${addToRecordTotal('old', -1)} END;
+  CREATE TRIGGER record_updated AFTER UPDATE OF category_id, archived ON record BEGIN
+    ${addToRecordTotal('old', -1)} ${addToRecordTotal('new', 1)}
+  END;
 
   -- A row without a record is a tombstone.
   CREATE TABLE record_version (
@@ -51,7 +70,18 @@ export const createRecordTables = `
     has_text INTEGER NOT NULL DEFAULT 0
   ) STRICT;
   CREATE INDEX part_by_index_state ON part (index_state);
-  CREATE INDEX part_by_kind ON part (kind, size_bytes);
+
+  CREATE TABLE part_total (
+    kind TEXT PRIMARY KEY,
+    size_bytes INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID;
+  CREATE TRIGGER part_inserted AFTER INSERT ON part BEGIN
+    INSERT INTO part_total VALUES (new.kind, new.size_bytes)
+    ON CONFLICT DO UPDATE SET size_bytes = size_bytes + new.size_bytes;
+  END;
+  CREATE TRIGGER part_deleted AFTER DELETE ON part BEGIN
+    UPDATE part_total SET size_bytes = size_bytes - old.size_bytes WHERE kind = old.kind;
+  END;
 
   CREATE TABLE record_part (
     record_id TEXT NOT NULL REFERENCES record (id) ON DELETE CASCADE,

@@ -13,7 +13,8 @@ export function getCategoryNameKey(name: string): string {
 
 export function selectCategories(sql: SqlExecutor): Promise<CategoryWithCount[]> {
   return sql.getRows(`
-    SELECT id, name, color, (SELECT count(*) FROM record WHERE category_id = category.id) AS recordCount
+    SELECT id, name, color,
+      (SELECT coalesce(sum(record_count), 0) FROM record_total WHERE category_id = category.id) AS recordCount
     FROM category ORDER BY rowid`);
 }
 

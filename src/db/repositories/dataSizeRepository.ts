@@ -1,10 +1,10 @@
 import type { SqlExecutor } from '@/device/SqliteConnection';
 import type { PartKind } from '@/services/records/types';
 
-/** Reads only the index `part_by_kind`. A part that several records share has one row, so it counts once. */
+/** A part that several records share has one row, so it counts once. */
 export async function selectPartBytesByKind(sql: SqlExecutor): Promise<Partial<Record<PartKind, number>>> {
   const rows = await sql.getRows<{ kind: PartKind; sizeBytes: number }>(
-    'SELECT kind, sum(size_bytes) AS sizeBytes FROM part GROUP BY kind',
+    'SELECT kind, size_bytes AS sizeBytes FROM part_total',
   );
   return Object.fromEntries(rows.map((row) => [row.kind, row.sizeBytes]));
 }

@@ -40,7 +40,7 @@ export async function selectRecordIdsInCategory(sql: SqlExecutor, categoryId: st
 
 export async function countRecords(sql: SqlExecutor, archived: boolean): Promise<number> {
   const [row] = await sql.getRows<{ recordCount: number }>(
-    'SELECT count(*) AS recordCount FROM record WHERE archived = ?',
+    'SELECT sum(record_count) AS recordCount FROM record_total WHERE archived = ?',
     [Number(archived)],
   );
   return row?.recordCount ?? 0;

@@ -37,3 +37,24 @@ test('a draft whose category was deleted saves without one', async () => {
 
   expect((await records.getRecord(id))?.category).toBeNull();
 });
+
+test('record counts follow archiving, a change of category and deletion', async () => {
+  const library = await openTestLibrary();
+  const { categories, drafts, records } = library.services;
+  const lease = await library.saveRecord({ title: 'Lease', category: 'Home' });
+  const bill = await library.saveRecord({ title: 'Bill', category: 'Home' });
+  const passport = await library.saveRecord({ title: 'Passport', category: 'Identity', archived: true });
+  await drafts.openEditDraft(lease.id);
+  await drafts.updateFields(lease.id, { categoryId: passport.category!.id });
+  await drafts.saveDraft(lease.id);
+  await records.deleteRecord(bill.id);
+
+  expect(await categories.listCategories()).toMatchObject([{ recordCount: 0 }, { recordCount: 2 }]);
+});
+
+test('deleting a category leaves the library’s counts unchanged', async () => {
+  const library = await openTestLibrary();
+  const { category } = await library.saveRecord({ title: 'Lease', category: 'Home' });
+  await library.services.categories.deleteCategory(category!.id);
+  expect(await library.services.library.getUsage()).toMatchObject({ activeCount: 1, archivedCount: 0 });
+});
