@@ -1,10 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useId, useMemo } from 'react';
+import { useCallback, useEffect, useId, useMemo } from 'react';
 import { reorderItems } from 'react-native-reorderable-list';
 
 import { showErrorToast } from '@/components/common';
 import { useServices } from '@/hooks/common/useServices';
 import type { Draft, DraftFields } from '@/services/drafts/types';
+import { logError } from '@/utils/logError';
 
 import { fetchDraft } from './useOpenedDraft';
 
@@ -32,6 +33,10 @@ export function useDraft(openedDraft: Draft): LiveDraft {
     initialData: openedDraft,
     meta: { invalidatedBy: ['draftsChanged'] },
   });
+
+  useEffect(() => {
+    return () => void drafts.closeDraft(openedDraft).catch((error) => logError('Closing a draft', error));
+  }, [drafts, openedDraft]);
 
   const { mutate: write } = useMutation({
     mutationFn: (operation: () => Promise<void>) => operation(),

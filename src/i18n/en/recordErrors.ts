@@ -1,5 +1,6 @@
 export const recordErrors = {
   unexpected: 'Something went wrong. Nothing was lost. Try again.',
+  diskFull: 'This phone’s storage is full. Nothing was lost. Free up some space, then try again.',
   libraryTooNew: 'A newer version of Sheaf saved this library. Update the app to open it. Nothing has been deleted.',
   fileTooLarge: '“{{filename}}” is larger than 500 MB, the limit for one file.',
   notEnoughSpace: 'Saving “{{filename}}” would leave less than 200 MB free. Free up some space, then try again.',

@@ -37,6 +37,8 @@ export interface DraftService {
   /** Concurrent calls for one draft share one save. Rejects with `freeLimitReached`, keeping the draft. */
   saveDraft(id: string, onProgress?: (progress: CopyProgress) => void): Promise<SaveResult>;
   discardDraft(id: string): Promise<void>;
+  /** Discards an edit draft that has not been touched since it was opened, so that it holds no deleted content. */
+  closeDraft(openedDraft: Draft): Promise<void>;
   /** Imports a pick that outlived Android's activity, then discards unchanged drafts last used before `launchTime`. */
   recoverDrafts(launchTime: number): Promise<void>;
 }
@@ -165,6 +167,11 @@ export function createDraftService(context: ServiceContext): DraftService {
     },
 
     discardDraft: (id) => discardDraftIf(id, () => true),
+    closeDraft: ({ id, updatedAt }) =>
+      discardDraftIf(
+        id,
+        (draft) => draft.origin === 'edit' && draft.updatedAt === updatedAt && !hasDraftChanges(draft),
+      ),
 
     async recoverDrafts(launchTime) {
       const drafts = await selectDrafts(database);

@@ -1,3 +1,4 @@
+import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { createNextVersion, readRecord, writeRecord, writeTombstone } from '@/services/records/recordStore';
 import type { RecordContent } from '@/services/records/types';
 
@@ -134,4 +135,22 @@ describe('when sync changes a record that is being edited', () => {
       parts: [{ isFileMissing: false }],
     });
   });
+});
+
+test('closing an untouched edit releases the files of a record that sync deleted', async () => {
+  const library = await openTestLibrary();
+  const { id } = await library.saveRecord({ title: 'Lease', files: [createTextFile('Rent')] });
+  const draft = await library.services.drafts.openEditDraft(id);
+  await applyIncomingChange(library, id, null);
+
+  await library.services.drafts.closeDraft(draft);
+
+  expect(listStoredFiles(library.adapters.files)).toEqual([]);
+});
+
+test('a database that has no room to grow is reported as full storage', async () => {
+  const library = await openTestLibrary();
+  await library.services.context.database.executeScript('PRAGMA max_page_count = 1');
+  const error = await library.saveRecord({ title: 'Lease', note: 'x'.repeat(20_000) }).catch((cause) => cause);
+  expect(getErrorMessage(error)).toMatch(/storage is full/);
 });
