@@ -29,7 +29,7 @@ test('reminders list and calendar', async ({ app, page, capture }) => {
   await expect(page.getByText('Nothing is due on this day.')).toBeVisible();
   await capture('reminders-calendar-today');
   await getButton(/January 28, 2 reminders/).click();
-  await expect(page.getByText('Service visit')).toBeVisible();
+  await expect(page.getByText('Service visit')).toBeInViewport({ ratio: 1 });
   await capture('reminders-calendar-day');
   await getButton('Next month').click();
   await expect(getButton(/February 4, 1 reminder/)).toBeVisible();

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Text } from '@/components/common';
@@ -10,7 +10,7 @@ import { getStartOfMonth } from '@/utils/calendarDate';
 
 import { MonthCalendar } from './calendar/MonthCalendar';
 import { DateHeading } from './DateHeading';
-import { OccurrenceList } from './OccurrenceList';
+import { OccurrenceList, type OccurrenceListHandle } from './OccurrenceList';
 
 /** A month with a mark on each due date, above the reminders of the selected day. */
 export function CalendarView(): ReactElement {
@@ -21,10 +21,17 @@ export function CalendarView(): ReactElement {
   const currentMonth = getStartOfMonth(today);
   const marks = useMonthMarks(month);
   const day = useOccurrences(selectedDate);
+  const listRef = useRef<OccurrenceListHandle>(null);
+
+  function selectDate(date: string): void {
+    setChosenDate(date);
+    listRef.current?.revealFirstRow();
+  }
 
   return (
     <OccurrenceList
       {...day}
+      ref={listRef}
       error={day.error ?? marks.error}
       retry={() => {
         day.retry();
@@ -38,7 +45,7 @@ export function CalendarView(): ReactElement {
               onMonthChange={(target) => setChosenDate(target === currentMonth ? null : target)}
               selectedDate={selectedDate}
               marks={marks.data}
-              onSelect={setChosenDate}
+              onSelect={selectDate}
             />
             {month !== currentMonth && (
               <Button

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ErrorState, SkeletonList } from '@/components/common';
 import { useHasOpenReminders, type Occurrences } from '@/hooks/reminders/useOccurrences';
@@ -27,18 +28,35 @@ interface Row {
 
 const getRowKey = ({ occurrence }: Row) => `${occurrence.recordId}/${occurrence.reminder.id}`;
 
+export interface OccurrenceListHandle {
+  /** Scrolls down when the header leaves no room for the first row, as the calendar does on a small phone. */
+  revealFirstRow(): void;
+}
+
 interface OccurrenceListProps extends Occurrences {
+  ref?: Ref<OccurrenceListHandle>;
   /** Scrolls with the rows. With it, the rows have no date headings of their own. */
   header?: ReactElement;
   emptyContent?: ReactElement;
 }
 
-export function OccurrenceList(props: OccurrenceListProps): ReactElement {
+export function OccurrenceList({ ref, ...props }: OccurrenceListProps): ReactElement {
   const { occurrences, error, requestNextPage, retry, header, emptyContent } = props;
   const today = useToday();
   const hasOpenReminders = useHasOpenReminders();
   const listRef = useRef<FlashListRef<Row>>(null);
+  // FlashList's own `getAbsoluteLastScrollOffset` is off by the header's height until the first scroll.
+  const scrollOffset = useRef(0);
+  const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);
+  useImperativeHandle(ref, () => ({
+    revealFirstRow() {
+      const list = listRef.current;
+      if (!list) return;
+      const offset = list.getFirstItemOffset() + OCCURRENCE_ROW_HEIGHT + spacing.lg - list.getWindowSize().height;
+      if (offset > scrollOffset.current) list.scrollToOffset({ offset, animated: !isMotionReduced });
+    },
+  }));
   const rows = useMemo(
     () =>
       (occurrences ?? []).map((occurrence, index, all) => ({
@@ -62,6 +80,9 @@ export function OccurrenceList(props: OccurrenceListProps): ReactElement {
         </>
       )}
       maintainVisibleContentPosition={VISIBLE_POSITION}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
       onEndReached={requestNextPage}
       onEndReachedThreshold={2}
       ListHeaderComponent={

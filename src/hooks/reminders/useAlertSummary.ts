@@ -25,7 +25,8 @@ function describeMissingAlert(reminder: Reminder, today: string): AlertSummary {
 
 function describeAlert({ reminder, date, alertDate, time }: Alert, formatters: Formatters): AlertSummary {
   const { formatShortDate, formatTime, formatWeekdayDate } = formatters;
-  const title = t('reminders.alert.scheduled', { date: formatWeekdayDate(alertDate), time: formatTime(time) });
+  const unbrokenTime = formatTime(time).replace(' ', '\u00a0');
+  const title = t('reminders.alert.scheduled', { date: formatWeekdayDate(alertDate), time: unbrokenTime });
   const currentDate = getCurrentDueDate(reminder);
   if (date !== currentDate) {
     const explanation = t('reminders.alert.movedToNextRepeat', { date: formatShortDate(currentDate) });

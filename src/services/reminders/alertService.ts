@@ -10,7 +10,7 @@ import type { LibraryService } from '../records/libraryService';
 import type { BackgroundService, ServiceContext } from '../ServiceContext';
 import { saveSetting } from '../settings/saveSetting';
 import { readAlertLog } from './alertLog';
-import { listAlerts, type Alert } from './alerts';
+import { findNextAlert, type Alert } from './alerts';
 import { reconcileNotifications } from './reconcileNotifications';
 import type { Reminder } from './types';
 
@@ -81,7 +81,7 @@ export function createAlertService(context: ServiceContext, library: LibraryServ
     },
 
     async previewAlert(recordId, reminder) {
-      return listAlerts({ recordId, reminder }, await readAlertLog(context), 1)[0] ?? null;
+      return findNextAlert({ recordId, reminder }, await readAlertLog(context));
     },
 
     start() {

@@ -27,32 +27,28 @@ export function getAlertTime(alertDate: string): number {
 }
 
 /** An alert that never fired at its chosen time comes on the due date, if that is still ahead. */
-function findAlert(occurrence: Occurrence, { now, firedIds, delayedIds }: AlertState): Alert | undefined {
+function findOccurrenceAlert(occurrence: Occurrence, { now, firedIds, delayedIds }: AlertState): Alert | null {
   const { recordId, reminder, date } = occurrence;
   const id = [recordId, reminder.id, date, reminder.offsetDays].join('/');
-  if (firedIds.has(id)) return undefined;
+  if (firedIds.has(id)) return null;
   const isDelayedOn = (alertDate: string) => delayedIds.has(id) && alertDate === getLocalDate(now);
   const alertDate = [addDays(date, -reminder.offsetDays), date].find(
     (candidate) => getAlertTime(candidate) > now || isDelayedOn(candidate),
   );
-  return alertDate ? { ...occurrence, id, alertDate, time: getAlertTime(alertDate) } : undefined;
+  return alertDate ? { ...occurrence, id, alertDate, time: getAlertTime(alertDate) } : null;
 }
 
-/** Returns the reminder's next `limit` alerts, in the order of their occurrences. */
-export function listAlerts(
+/** Returns the alert of the first open occurrence that still has one and is later than `afterDate`. */
+export function findNextAlert(
   { recordId, reminder }: { recordId: string; reminder: Reminder },
   state: AlertState,
-  limit: number,
-): Alert[] {
-  const today = getLocalDate(state.now);
+  afterDate = addDays(getLocalDate(state.now), -1),
+): Alert | null {
   let date = getNextDueDate(reminder);
-  if (date !== null && date < today) date = getOccurrenceAfter(reminder, addDays(today, -1));
-
-  const alerts: Alert[] = [];
-  while (date !== null) {
-    const alert = findAlert({ recordId, reminder, date }, state);
-    if (alert) alerts.push(alert);
-    date = alerts.length < limit ? getOccurrenceAfter(reminder, date) : null;
+  if (date !== null && date <= afterDate) date = getOccurrenceAfter(reminder, afterDate);
+  for (; date !== null; date = getOccurrenceAfter(reminder, date)) {
+    const alert = findOccurrenceAlert({ recordId, reminder, date }, state);
+    if (alert) return alert;
   }
-  return alerts;
+  return null;
 }

@@ -2,7 +2,7 @@ import { selectNextOccurrences } from '@/db/repositories/reminderRepository';
 import type { SqlExecutor } from '@/device/SqliteConnection';
 import { addDays } from '@/utils/calendarDate';
 
-import { listAlerts, type Alert, type AlertState } from './alerts';
+import { findNextAlert, type Alert, type AlertState } from './alerts';
 import { REMINDER_OFFSET_DAYS } from './types';
 
 /** iOS holds 64 scheduled notifications for an app. */
@@ -21,17 +21,29 @@ async function findNextAlerts(sql: SqlExecutor, state: AlertState): Promise<Aler
   let alerts: Alert[] = [];
   for (let offset = 0; ; offset += BATCH_SIZE) {
     const batch = await selectNextOccurrences(sql, { offset, limit: BATCH_SIZE });
-    alerts = takeEarliest([...alerts, ...batch.flatMap((next) => listAlerts(next, state, 1))], MAX_ALERT_COUNT);
+    alerts = takeEarliest([...alerts, ...batch.flatMap((next) => findNextAlert(next, state) ?? [])], MAX_ALERT_COUNT);
     const lastDueDate = batch[BATCH_SIZE - 1]?.date;
     const lastAlertDate = alerts[MAX_ALERT_COUNT - 1]?.alertDate;
     if (!lastDueDate || (lastAlertDate && addDays(lastDueDate, -MAX_OFFSET_DAYS) >= lastAlertDate)) return alerts;
   }
 }
 
+/** Merges the series that continue from `nextAlerts` by time, until there are `count` alerts. */
+function findLaterAlerts(nextAlerts: Alert[], state: AlertState, count: number): Alert[] {
+  const findSuccessor = (alert: Alert) => findNextAlert(alert, state, alert.date) ?? [];
+  const laterAlerts: Alert[] = [];
+  let candidates = nextAlerts.flatMap(findSuccessor);
+  while (laterAlerts.length < count) {
+    const [earliest, ...others] = takeEarliest(candidates, count);
+    if (!earliest) break;
+    laterAlerts.push(earliest);
+    candidates = others.concat(findSuccessor(earliest));
+  }
+  return laterAlerts;
+}
+
 /** Returns the alerts that should be scheduled: each reminder's next one by date, then later repeats by date. */
 export async function computeExpectedAlerts(sql: SqlExecutor, state: AlertState): Promise<Alert[]> {
   const nextAlerts = await findNextAlerts(sql, state);
-  const remainingCount = MAX_ALERT_COUNT - nextAlerts.length;
-  const laterAlerts = nextAlerts.flatMap((alert) => listAlerts(alert, state, remainingCount + 1).slice(1));
-  return [...nextAlerts, ...takeEarliest(laterAlerts, remainingCount)];
+  return [...nextAlerts, ...findLaterAlerts(nextAlerts, state, MAX_ALERT_COUNT - nextAlerts.length)];
 }

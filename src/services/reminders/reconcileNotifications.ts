@@ -8,7 +8,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { readAlertLog, writeAlertLog } from './alertLog';
 import type { Alert } from './alerts';
 import { computeExpectedAlerts } from './expectedAlerts';
-import { createNotificationContent, parseNotificationKey } from './notificationContent';
+import { createNotificationKey, createNotificationText, parseNotificationKey } from './notificationContent';
 
 /** Dismisses the delivered notifications of deleted records, and with the lock on those that name a record. */
 async function dismissStaleNotifications(
@@ -35,7 +35,8 @@ export async function reconcileNotifications(context: ServiceContext, library: L
   const expected = alerts.flatMap((alert) => {
     const record = records.get(alert.recordId);
     if (!record) return [];
-    return { alert, ...createNotificationContent(alert, isLockEnabled ? null : record.title, formatters) };
+    const recordTitle = isLockEnabled ? null : record.title;
+    return { alert, recordTitle, key: createNotificationKey(alert, recordTitle) };
   });
 
   // Cancelling comes first, to stay within the system's limit. A second notification with the same key is cancelled.
@@ -46,9 +47,10 @@ export async function reconcileNotifications(context: ServiceContext, library: L
   await dismissStaleNotifications(notifier, library, isLockEnabled);
 
   const scheduledAlerts: Alert[] = [];
-  for (const { alert, title, body, key } of expected) {
+  for (const { alert, recordTitle, key } of expected) {
     if (missingKeys.has(key)) {
       if (alert.time <= system.getTime()) continue;
+      const { title, body } = createNotificationText(alert, recordTitle, formatters);
       await notifier.schedule(new Date(alert.time), title, body, { recordId: alert.recordId, key });
     }
     scheduledAlerts.push(alert);

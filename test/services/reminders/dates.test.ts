@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listAlerts } from '@/services/reminders/alerts';
+import { findNextAlert, type Alert } from '@/services/reminders/alerts';
 import { getNextDueDate, getOccurrenceAfter, listRecurrenceKeys } from '@/services/reminders/recurrence';
 import { applyCompletion } from '@/services/reminders/reminderChanges';
 import { REMINDER_OFFSET_DAYS, type Reminder } from '@/services/reminders/types';
@@ -48,8 +48,12 @@ const repeatingReminders = fc
   })
   .map(createReminder);
 
-function listAlertsAt(now: number, reminder: Reminder, limit: number) {
-  return listAlerts({ recordId: 'record', reminder }, { now, firedIds: new Set(), delayedIds: new Set() }, limit);
+function listAlertsAt(now: number, reminder: Reminder, count: number): Alert[] {
+  const state = { now, firedIds: new Set<string>(), delayedIds: new Set<string>() };
+  const alerts: Alert[] = [];
+  while (alerts.length < count)
+    alerts.push(findNextAlert({ recordId: 'record', reminder }, state, alerts.at(-1)?.date)!);
+  return alerts;
 }
 
 test.each([

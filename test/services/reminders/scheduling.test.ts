@@ -106,6 +106,16 @@ test('the next alert of a distant reminder outranks the repeats of another', asy
   expect([times.length, times.at(-1)]).toEqual([60, '2040-01-01 09:00']);
 });
 
+test('the later repeats of several series are chosen by date', async () => {
+  await library.saveReminders(
+    { dueDate: '2027-04-10', repeat: 'yearly', offsetDays: 0 },
+    { dueDate: '2027-04-20', repeat: 'monthly', offsetDays: 0 },
+  );
+  const times = await library.reconcileTimes();
+  expect(times.filter((time) => time.includes('-04-10'))).toHaveLength(5);
+  expect([times.length, times.at(-1)]).toEqual([60, '2031-10-20 09:00']);
+});
+
 test('of many reminders, the 60 earliest alerts are scheduled, whatever their due dates', async () => {
   const dueDates = Array.from({ length: 100 }, (_, index) => addDays('2027-05-01', index % 20));
   for (let count = 0; count < 3; count++) {
