@@ -1,6 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import Square from 'lucide-react-native/icons/square';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -82,7 +82,7 @@ export function ComposerPanel({ composer, host, isRequestActive }: ComposerPanel
             />
             {isRequestActive ? (
               <IconButton
-                icon={Square}
+                icon={CircleStop}
                 label={t('assistant.composer.stop')}
                 color="onSecondaryContainer"
                 background="secondaryContainer"

@@ -65,8 +65,8 @@ export function useAiSettingsForm(savedValues: AiSettingsFormValues): AiSettings
   });
   const withdrawal = useMutation({ mutationFn: () => assistant.setConsent(false), onError: showErrorToast });
 
-  function setField<Name extends 'endpoint' | 'model' | 'key'>(name: Name, value: string): void {
-    form.setValue<'endpoint' | 'model' | 'key'>(name, value, { shouldDirty: true });
+  function setField(name: 'endpoint' | 'model' | 'key', value: string): void {
+    form.setValue(name, value, { shouldDirty: true });
     form.clearErrors(name);
   }
 

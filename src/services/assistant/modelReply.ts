@@ -10,7 +10,8 @@ const MAX_CONTENT_LENGTH = 20_000;
 const MAX_CANDIDATE_COUNT = 20;
 const REASONING_END_TAG = '</think>';
 const OBJECT_START = /\{\s*"/g;
-const STRING_OR_BRACE = /"(?:[^"\\]|\\.)*"|[{}]/g;
+/** The closing quote is optional, which keeps the scan linear on an unterminated string. */
+const STRING_OR_BRACE = /"(?:[^"\\]|\\.)*"?|[{}]/g;
 
 export const MAX_REPLY_TEXT_LENGTH = 2000;
 

@@ -1,3 +1,5 @@
+import { isSecureUrl } from '@/utils/isSecureUrl';
+
 export const AI_PROVIDERS = ['openai', 'anthropic', 'gemini', 'openrouter', 'deepseek', 'ollama', 'custom'] as const;
 export type AiProvider = (typeof AI_PROVIDERS)[number];
 
@@ -29,5 +31,5 @@ export function getEndpointOrigin(endpoint: string): string | null {
 
 /** Plain http is accepted only on the local network, where a server often has no key. */
 export function isKeyOptional(endpoint: string): boolean {
-  return parseEndpoint(endpoint)?.protocol === 'http:';
+  return parseEndpoint(endpoint)?.protocol === 'http:' && isSecureUrl(endpoint);
 }
