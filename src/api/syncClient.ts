@@ -32,7 +32,7 @@ export interface PartTransfer {
   onProgress?(transferredBytes: number): void;
 }
 
-export interface ChangeHandlers {
+interface ChangeHandlers {
   onChange(event: ChangeEvent): void;
   onClose(isUnauthorized: boolean): void;
 }

@@ -1,6 +1,6 @@
 export const SYNC_TIMEOUT_MS = 30_000;
 
-export interface RequestControl {
+interface RequestControl {
   signal: AbortSignal;
   restartTimeout(): void;
   abort(): void;

@@ -4,7 +4,7 @@ import { v5 as createUuidV5 } from 'uuid';
 import type { SyncContent, SyncVersion } from '@/api/syncSchemas';
 import { getCategoryNameKey } from '@/db/repositories/categoryRepository';
 
-export interface MergeResult {
+interface MergeResult {
   /** The winner, with the union of both histories. */
   merged: SyncVersion;
   /** The loser as a record of its own, or null when dropping it loses nothing. */

@@ -4,7 +4,7 @@ import { ServiceError } from '../ServiceError';
 import { transferParts } from './processItems';
 import type { FractionListener, SyncRun } from './SyncRun';
 
-export interface PartDownloads {
+interface PartDownloads {
   /** The cache files that have passed verification, by part id. */
   fileUris: ReadonlyMap<string, string>;
   downloadParts(parts: PartContent[], onFraction: FractionListener): Promise<void>;

@@ -1,7 +1,7 @@
 const FIRST_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 15 * 60_000;
 
-export interface RetryTimer {
+interface RetryTimer {
   /** Schedules a retry unless one is scheduled. Each delay is about twice the previous one. */
   schedule(): void;
   /** Cancels the scheduled retry, and makes the next delay the shortest. */

@@ -2,7 +2,7 @@ import type { ServiceContext } from '../ServiceContext';
 
 const EMIT_INTERVAL_MS = 400;
 
-export interface SyncReporter {
+interface SyncReporter {
   reportChanges(recordIds: string[]): void;
   reportStatusChange(): void;
   /** Emits the reported events now. */

@@ -25,7 +25,7 @@ export interface RunnerState {
   failures: SyncFailure[];
 }
 
-export interface RunOptions {
+interface RunOptions {
   /** Also tries the items that failed earlier and have not changed since. */
   retriesFailures?: boolean;
   /** Also looks for missing originals, as the first run after a launch or a sign-in does. */

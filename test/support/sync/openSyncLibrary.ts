@@ -7,7 +7,7 @@ import { createTestAdapters } from '../createTestAdapters';
 import { openTestLibrary, type TestLibrary, type TestLibraryOptions } from '../openTestLibrary';
 import { signIn } from './signIn';
 
-export interface SyncLibrary extends TestLibrary {
+interface SyncLibrary extends TestLibrary {
   network: FakeSyncNetwork;
 }
 
