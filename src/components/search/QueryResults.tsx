@@ -17,6 +17,14 @@ import { spacing } from '@/theme';
 import { MIN_HIT_CARD_HEIGHT } from './HitCard';
 import { ResultList } from './ResultList';
 
+/** One word of this length still fits a line on a small phone. */
+const MAX_QUOTED_LENGTH = 24;
+
+function shortenQuery(query: string): string {
+  const characters = [...query];
+  return characters.length > MAX_QUOTED_LENGTH ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…` : query;
+}
+
 function navigateToHit({ record, part, page }: SearchHit, query: string): void {
   if (!part) return router.navigate(`/record/${record.id}`);
   const textParams = page === null ? {} : { page, query };
@@ -26,7 +34,11 @@ function navigateToHit({ record, part, page }: SearchHit, query: string): void {
 function NothingFound({ query, unfinishedPartCount }: { query: string; unfinishedPartCount: number }): ReactElement {
   useAnnouncement(t('search.emptyTitle'));
   return (
-    <EmptyState icon={SearchX} title={t('search.emptyTitle')} message={t('search.emptyMessage', { query })}>
+    <EmptyState
+      icon={SearchX}
+      title={t('search.emptyTitle')}
+      message={t('search.emptyMessage', { query: shortenQuery(query) })}
+    >
       {unfinishedPartCount > 0 && (
         <Notice
           tone="warning"
