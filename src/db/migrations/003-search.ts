@@ -39,16 +39,18 @@ export const createSearchTables = `
   ) STRICT, WITHOUT ROWID;
 
   -- The padding makes the first one or two characters of a word a trigram.
+  -- The rowid holds the word's letter mask above its id, so that most words are rejected without reading their row.
+  -- Each lookup seeks in every segment, and automerge = 2 keeps them few.
   CREATE VIRTUAL TABLE search_word_trigram USING fts5 (
     padded_word, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1'
   );
-  INSERT INTO search_word_trigram (search_word_trigram, rank) VALUES ('secure-delete', 1);
+  INSERT INTO search_word_trigram (search_word_trigram, rank) VALUES ('secure-delete', 1), ('automerge', 2);
 
   CREATE TRIGGER search_word_inserted AFTER INSERT ON search_word BEGIN
-    INSERT INTO search_word_trigram (rowid, padded_word) VALUES (new.id, '  ' || new.word || ' ');
+    INSERT INTO search_word_trigram (rowid, padded_word) VALUES (new.letter_mask << 32 | new.id, '  ' || new.word || ' ');
   END;
   CREATE TRIGGER search_word_deleted AFTER DELETE ON search_word BEGIN
     INSERT INTO search_word_trigram (search_word_trigram, rowid, padded_word)
-    VALUES ('delete', old.id, '  ' || old.word || ' ');
+    VALUES ('delete', old.letter_mask << 32 | old.id, '  ' || old.word || ' ');
   END;
 `;

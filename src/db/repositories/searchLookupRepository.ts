@@ -8,6 +8,10 @@ import { TITLE_ENTRY_NUMBER } from './searchEntryRepository';
 /** A transposition changes three of a word's bigrams. */
 const MAX_BIGRAMS_PER_EDIT = 3;
 
+// The two halves of a rowid of search_word_trigram.
+const HIT_LETTER_MASK = buildSql`(hit.rowid >> 32)`;
+const HIT_WORD_ID = buildSql`(hit.rowid & 0xffffffff)`;
+
 /** An FTS5 query for the padded words that contain every fragment of some group. Each has three characters or more. */
 function createFragmentQuery(fragmentGroups: string[][]): string {
   const quoteFragment = (fragment: string) => `"${fragment.replaceAll('"', '""')}"`;
@@ -27,7 +31,7 @@ export async function selectPostings(
     WITH word AS MATERIALIZED (
       SELECT value AS id FROM json_each(${JSON.stringify(wordIds)})
       UNION ALL
-      SELECT rowid FROM search_word_trigram(${createFragmentQuery(fragments.map((fragment) => [fragment]))})
+      SELECT ${HIT_WORD_ID} FROM search_word_trigram(${createFragmentQuery(fragments.map((fragment) => [fragment]))}) AS hit
       LIMIT ${maxWordCount}),
     posting AS NOT MATERIALIZED (
       SELECT record_sequence, entry_number FROM word CROSS JOIN search_posting ON word_id = word.id)
@@ -63,20 +67,25 @@ export async function selectSimilarWordCandidates(
   fragmentGroups: string[][],
 ): Promise<VocabularyWord[]> {
   const mask = getLetterMask(word);
-  const text = isWholeWord ? buildSql`' ' || word || ' '` : buildSql`word`;
-  const pattern = isWholeWord ? ` ${word} ` : word;
-  const bigramAbsences = [...pattern.slice(1)].map(
-    (character, index) => buildSql`NOT instr(${text}, ${pattern[index] + character})`,
+  const bigramAbsences = [...word.slice(1)].map(
+    (character, index) => buildSql`NOT instr(word, ${word[index] + character})`,
   );
+  // The edges of a whole word count as bigrams with the spaces around it.
+  if (isWholeWord) {
+    bigramAbsences.push(
+      buildSql`unicode(word) != ${word.charCodeAt(0)}`,
+      buildSql`substr(word, -1) != ${word.slice(-1)}`,
+    );
+  }
   const conditions = [
-    buildBitCountLimit(buildSql`(~letter_mask & ${mask})`, maxEditCount),
-    buildBitCountLimit(buildSql`(letter_mask & ${isWholeWord ? ~mask : 0})`, maxEditCount),
+    buildBitCountLimit(buildSql`(~${HIT_LETTER_MASK} & ${mask})`, maxEditCount),
+    buildBitCountLimit(buildSql`(${HIT_LETTER_MASK} & ${isWholeWord ? ~mask : 0})`, maxEditCount),
     buildSql`length(word) BETWEEN ${word.length - maxEditCount} AND ${isWholeWord ? word.length + maxEditCount : Number.MAX_SAFE_INTEGER}`,
     buildSql`${joinSql('+', bigramAbsences)} <= ${MAX_BIGRAMS_PER_EDIT * maxEditCount}`,
   ];
   const statement = buildSql`
     SELECT json_group_array(json_object('id', id, 'word', word)) AS words
-    FROM search_word_trigram(${createFragmentQuery(fragmentGroups)}) AS hit CROSS JOIN search_word ON id = hit.rowid
+    FROM search_word_trigram(${createFragmentQuery(fragmentGroups)}) AS hit CROSS JOIN search_word ON id = ${HIT_WORD_ID}
     WHERE ${joinSql('AND', conditions)}`;
   const [row] = await sql.getRows<{ words: string }>(statement.text, statement.parameters);
   return JSON.parse(row?.words ?? '[]');

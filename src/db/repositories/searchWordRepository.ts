@@ -38,9 +38,10 @@ export async function insertPostings(sql: SqlExecutor, entries: EntryWords[]): P
   const wordIds = await selectWordIds(sql, words);
   const newWords = words.filter((word) => !wordIds.has(word));
   if (newWords.length > 0) {
+    // In mask order, because FTS5 starts a new segment whenever a rowid is lower than the one before.
     const rows = await sql.getRows<VocabularyWord>(
       `INSERT INTO search_word (word, hash, letter_mask)
-       SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) RETURNING id, word`,
+       SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) ORDER BY 3 RETURNING id, word`,
       [JSON.stringify(newWords.map((word) => [word, hashWord(word), getLetterMask(word)]))],
     );
     for (const { id, word } of rows) wordIds.set(word, id);

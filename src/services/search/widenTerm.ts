@@ -16,6 +16,7 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const MIN_LENGTH_FOR_INNER_MATCH = 7;
 const MAX_WORD_LENGTH = 64;
 const MIN_SPLIT_WORD_LENGTH = 2;
+const MIN_SELECTIVE_FRAGMENT_LENGTH = 4;
 
 /** Numbers get no close matches: one that differs by a digit is another number. */
 function isEligible(word: string): boolean {
@@ -29,6 +30,8 @@ function isEligible(word: string): boolean {
 function getSurvivorsOfOneEdit(pattern: string): string[][] {
   const middle = Math.floor(pattern.length / 2);
   const [before, center, after] = [pattern.slice(0, middle), pattern.charAt(middle), pattern.slice(middle + 1)];
+  // No edit touches both sides. Short sides are in too many words to be looked up alone.
+  if (after.length >= MIN_SELECTIVE_FRAGMENT_LENGTH) return [[before], [after]];
   const transposed = [[before + after.charAt(0)], [before.slice(-1) + after]];
   return [[before + center], [center + after], [before, after], ...transposed];
 }
