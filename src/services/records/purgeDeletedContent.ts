@@ -1,3 +1,4 @@
+import { compactSmallDatabase } from '@/db/compactSmallDatabase';
 import { logError } from '@/utils/logError';
 
 import { getThumbnailPath } from '../files/libraryFiles';
@@ -6,7 +7,7 @@ import type { PartFile } from './types';
 
 /**
  * Removes what a committed change made obsolete: the files of `releasedParts`, cached copies of them and of
- * `recordIds`, and old rows in the write-ahead log. The caller holds `libraryLock`.
+ * `recordIds`, and old rows in the database and its log. The caller holds `libraryLock`.
  * A failure does not undo the change, so it is only logged; the next launch repeats the removal.
  */
 export async function purgeDeletedContent(
@@ -21,7 +22,8 @@ export async function purgeDeletedContent(
       await temporaryFiles.removeOwnedBy(part.id);
     }
     for (const recordId of recordIds) await temporaryFiles.removeOwnedBy(recordId);
-    await database.truncateLog();
+    const compaction = recordIds.length > 0 ? compactSmallDatabase(database) : Promise.resolve();
+    await compaction.finally(database.truncateLog);
   } catch (error) {
     logError('Purging deleted content', error);
   }
