@@ -49,7 +49,7 @@ export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProp
   const years = Array.from({ length: YEARS_PER_PAGE }, (_, index) => addMonths(shownMonth, 12 * (index - 1)))
     .filter(isInRange)
     .map((value) => ({ value, label: getYear(value) }));
-  const monthFormat = new Intl.DateTimeFormat(languageTag, { month: 'short', timeZone: 'UTC' });
+  const monthFormat = new Intl.DateTimeFormat(languageTag, { calendar: 'gregory', month: 'short', timeZone: 'UTC' });
   const months = Array.from({ length: 12 }, (_, index) => addMonths(`${getYear(shownMonth)}-01-01`, index)).map(
     (value) => ({ value, label: monthFormat.format(new Date(value)) }),
   );
