@@ -3,7 +3,7 @@ import { Client, escapeIdentifier } from 'pg';
 const CONNECT_TIMEOUT_MS = 5_000;
 
 /** The address of a local PostgreSQL, as a role that may create databases. */
-export const POSTGRES_URL =
+const POSTGRES_URL =
   process.env.SHEAF_POSTGRES_URL ?? 'postgresql://postgres@127.0.0.1:5432/postgres';
 
 async function withConnection(operation: (client: Client) => Promise<unknown>): Promise<void> {

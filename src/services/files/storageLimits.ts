@@ -4,7 +4,7 @@ import type { PartContent } from '../records/types';
 import { ServiceError } from '../ServiceError';
 
 // The server's upload limit is the same number of bytes.
-export const MAX_FILE_BYTES = 500 * 1024 * 1024;
+const MAX_FILE_BYTES = 500 * 1024 * 1024;
 export const MIN_FREE_BYTES = 200 * 1024 * 1024;
 
 /** Refuses a file that is too large, or whose copy would leave too little free space. */
