@@ -4,8 +4,8 @@ import { dragOnPage } from '../support/dragOnPage';
 import { expect, test } from '../support/fixtures';
 
 /** Where the passport specimen shows its number and its holder's surname, as fractions of the page. */
-const NUMBER = { x: 0.65, y: 0.27, width: 0.14, height: 0.03 };
-const SURNAME = { x: 0.34, y: 0.27, width: 0.11, height: 0.03 };
+const NUMBER = { x: 0.66, y: 0.264, width: 0.13, height: 0.02 };
+const SURNAME = { x: 0.34, y: 0.264, width: 0.11, height: 0.02 };
 const PHOTO = { x: 0.1, y: 0.3, width: 0.2, height: 0.3 };
 
 async function getMeanLuminance(jpeg: Buffer, { x, y, width, height }: typeof PHOTO): Promise<number> {

@@ -5,7 +5,7 @@ import { PageImage } from '@/components/common';
 import type { ImageFile } from '@/services/watermark/types';
 import { scaleSize, type Size } from '@/utils/geometry';
 
-const PAGE_SCALE = 0.78;
+const PAGE_SCALE = 0.74;
 /** From the newest page to the oldest. Offsets are in fractions of the frame. */
 const POSES = [
   { rotate: '-4deg', x: -0.03, y: 0.08 },

@@ -20,6 +20,7 @@ import { useBackHandler } from '@/hooks/common/useBackHandler';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useHaptics } from '@/hooks/common/useHaptics';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsCompact } from '@/hooks/watermark/useIsCompact';
 import type { PageSelectionState } from '@/hooks/watermark/usePageSelection';
 import type { WatermarkEditorState } from '@/hooks/watermark/useWatermarkEditor';
 import { t } from '@/i18n';
@@ -27,6 +28,7 @@ import { MAX_EXPORT_PAGE_COUNT, type ExportFormat } from '@/services/watermark/t
 import { radii, sizes, spacing, useAppTheme } from '@/theme';
 import tokens from '@/theme/tokens.json';
 
+import { OpacitySlider } from './OpacitySlider';
 import { Panel } from './Panel';
 
 const SWATCHES = tokens.watermark.colors;
@@ -96,6 +98,7 @@ export function OptionsPanel({ editor, onDone }: { editor: WatermarkEditorState;
   const { system } = useAdapters();
   const { formatDate } = useFormatters();
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   useBackHandler(true, onDone);
   useAnnouncement(t('watermark.options.title'));
 
@@ -104,6 +107,7 @@ export function OptionsPanel({ editor, onDone }: { editor: WatermarkEditorState;
       title={t('watermark.options.title')}
       action={<Button variant="text" label={t('common.done')} onPress={onDone} />}
     >
+      {isCompact && <OpacitySlider form={editor.form} />}
       <OptionRow label={t('watermark.options.color')}>
         <View role="radiogroup" aria-label={t('watermark.options.color')} style={styles.swatches}>
           {MARK_COLORS.map((color) => (

@@ -38,7 +38,7 @@ export function PageStrip({ pages, current, redactions, onShow, inclusion, child
           ref={list}
           horizontal
           data={pages}
-          initialScrollIndex={Math.max(0, initialIndex - 1)}
+          initialScrollIndex={initialIndex > 1 ? initialIndex - 1 : undefined}
           keyExtractor={(page) => page.key}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.content}

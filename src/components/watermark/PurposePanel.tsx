@@ -1,56 +1,19 @@
-import Slider from '@react-native-community/slider';
 import History from 'lucide-react-native/icons/history';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, ChipRow, FilterChip, FormTextField, Notice, Text } from '@/components/common';
-import { MAX_PURPOSE_LENGTH, OPACITY } from '@/forms/watermarkForm';
-import { useFormatters } from '@/hooks/common/useFormatters';
+import { Button, ChipRow, FilterChip, FormTextField, Notice } from '@/components/common';
+import { MAX_PURPOSE_LENGTH } from '@/forms/watermarkForm';
+import { useIsCompact } from '@/hooks/watermark/useIsCompact';
 import { usePurposeSuggestions } from '@/hooks/watermark/usePurposeSuggestions';
 import type { WatermarkEditorState } from '@/hooks/watermark/useWatermarkEditor';
-import type { WatermarkForm } from '@/hooks/watermark/useWatermarkForm';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
-import { sizes, spacing, useAppTheme } from '@/theme';
+import { spacing } from '@/theme';
 
+import { OpacitySlider } from './OpacitySlider';
 import { Panel, PANEL_GUTTER } from './Panel';
-
-const PERCENT = 100;
-const OPACITY_STEP_PERCENT = 5;
-
-/** The slider counts whole percent, because its native side rounds fractions to values outside the allowed range. */
-function OpacitySlider({ form }: { form: WatermarkForm }): ReactElement {
-  const { colors } = useAppTheme();
-  const { formatPercent } = useFormatters();
-  const { opacity } = form.values.options;
-  const toOptions = (percent: number) => ({ opacity: Math.round(percent) / PERCENT });
-  return (
-    <View style={styles.sliderRow}>
-      <Text aria-hidden variant="labelLarge">
-        {t('watermark.opacity')}
-      </Text>
-      <Slider
-        accessibilityLabel={t('watermark.opacity')}
-        accessibilityValue={{ text: formatPercent(opacity) }}
-        value={Math.round(opacity * PERCENT)}
-        minimumValue={OPACITY.min * PERCENT}
-        maximumValue={OPACITY.max * PERCENT}
-        step={OPACITY_STEP_PERCENT}
-        tapToSeek
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.surfaceVariant}
-        thumbTintColor={colors.primary}
-        onValueChange={(percent) => form.previewOptions(toOptions(percent))}
-        onSlidingComplete={(percent) => form.changeOptions(toOptions(percent))}
-        style={styles.slider}
-      />
-      <Text aria-hidden variant="labelLarge" color="onSurfaceVariant">
-        {formatPercent(opacity)}
-      </Text>
-    </View>
-  );
-}
 
 interface PurposePanelProps {
   editor: WatermarkEditorState;
@@ -62,6 +25,7 @@ interface PurposePanelProps {
 export function PurposePanel({ editor, isKeyboardVisible, onExportStart }: PurposePanelProps): ReactElement {
   const { form, format, exportState, startExport } = editor;
   const suggestions = usePurposeSuggestions();
+  const isCompact = useIsCompact();
   const count = editor.selection.includedPages.length;
   const exportLabel = t(format === 'pdf' ? 'watermark.exportPdf' : 'watermark.exportImages', { count });
 
@@ -115,7 +79,7 @@ export function PurposePanel({ editor, isKeyboardVisible, onExportStart }: Purpo
           ))}
         </ChipRow>
       </View>
-      {!isKeyboardVisible && <OpacitySlider form={form} />}
+      {!isKeyboardVisible && !isCompact && <OpacitySlider form={form} />}
     </Panel>
   );
 }
@@ -124,6 +88,4 @@ const styles = StyleSheet.create({
   field: { paddingVertical: spacing.xs + spacing.xxs },
   // The row scrolls from edge to edge, and its own gutter is narrower than the panel's.
   chips: { marginLeft: -spacing.lg, marginRight: -PANEL_GUTTER },
-  sliderRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  slider: { flex: 1, height: sizes.minTouchTarget },
 });

@@ -16,6 +16,7 @@ import {
   SectionHeader,
 } from '@/components/common';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useIsCompact } from '@/hooks/watermark/useIsCompact';
 import { useSharedCopies, useSharedCopyRemoval } from '@/hooks/watermark/useSharedCopies';
 import { t } from '@/i18n';
 import { resolveFormat } from '@/services/watermark/exportSource';
@@ -28,6 +29,7 @@ const DIVIDER_INSET = 68;
 function SharedCopyRow({ copy, onRemove }: { copy: SharedCopy; onRemove(): void }): ReactElement {
   const { id, recordId, purpose, options, pages, createdAt } = copy;
   const { formatShortDate } = useFormatters();
+  const isCompact = useIsCompact();
   const summary = t('watermark.history.summary', {
     date: formatShortDate(createdAt),
     format: t(`watermark.history.formats.${resolveFormat(options.format, pages.length)}`, { count: pages.length }),
@@ -39,7 +41,7 @@ function SharedCopyRow({ copy, onRemove }: { copy: SharedCopy; onRemove(): void 
         <ListRow
           title={purpose}
           subtitle={summary}
-          leading={<IconTile icon={Stamp} />}
+          leading={!isCompact && <IconTile icon={Stamp} />}
           trailing={<Icon icon={CopyPlus} color="primary" />}
           accessibilityLabel={t('watermark.history.reopen', { purpose, summary })}
           onPress={() => router.push({ pathname: '/watermark', params: { recordId, exportId: id } })}
@@ -61,6 +63,7 @@ export function SharedCopies({ recordId }: { recordId: string }): ReactElement |
   const removal = useSharedCopyRemoval();
   const [isExpanded, setIsExpanded] = useState(false);
   const [idToRemove, setIdToRemove] = useState<string | null>(null);
+  const isCompact = useIsCompact();
   const closeDialog = () => setIdToRemove(null);
 
   if (isError) {
@@ -80,7 +83,7 @@ export function SharedCopies({ recordId }: { recordId: string }): ReactElement |
         title={t('watermark.history.title')}
         action={shownCopies.length < copies.length ? showAll : undefined}
       />
-      <CardGroup dividerInset={DIVIDER_INSET}>
+      <CardGroup dividerInset={isCompact ? undefined : DIVIDER_INSET}>
         {shownCopies.map((copy) => (
           <SharedCopyRow key={copy.id} copy={copy} onRemove={() => setIdToRemove(copy.id)} />
         ))}

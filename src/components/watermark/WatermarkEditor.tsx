@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-co
 
 import { ConfirmDialog, Footnote, Screen, StackHeader, Text } from '@/components/common';
 import { useEditorNotices } from '@/hooks/watermark/useEditorNotices';
+import { useIsCompact } from '@/hooks/watermark/useIsCompact';
 import { PagePreviewsContext, useCreatePagePreviews } from '@/hooks/watermark/usePagePreviews';
 import { useSensitiveDetails } from '@/hooks/watermark/useSensitiveDetails';
 import { useWatermarkEditor, type EditorInput } from '@/hooks/watermark/useWatermarkEditor';
@@ -30,6 +31,7 @@ export function WatermarkEditor(input: EditorInput): ReactElement {
   const [mode, setMode] = useState<'purpose' | 'options' | 'cover'>('purpose');
   const sensitiveDetails = useSensitiveDetails(editor, mode === 'cover');
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isCompact = useIsCompact();
   const { selection, redactions } = editor;
   const { pages, current, includedPages } = selection;
   const { progress } = editor.exportState;
@@ -60,7 +62,10 @@ export function WatermarkEditor(input: EditorInput): ReactElement {
             <StackHeader title={t('watermark.title')} navigationIcon={progress ? 'none' : 'close'}>
               {!progress && pages.length > 1 && (
                 <Text variant="labelLarge" color="onSurfaceVariant" maxFontSizeMultiplier={1.2}>
-                  {t('watermark.pagePosition', { page: current.index + 1, count: pages.length })}
+                  {t(isCompact ? 'watermark.shortPagePosition' : 'watermark.pagePosition', {
+                    page: current.index + 1,
+                    count: pages.length,
+                  })}
                 </Text>
               )}
             </StackHeader>
@@ -68,12 +73,14 @@ export function WatermarkEditor(input: EditorInput): ReactElement {
             {progress?.images.length ? <ExportFan images={progress.images} /> : <MarkPreview editor={editor} />}
             {hasTools && (
               <>
-                <View style={styles.footnote}>
-                  <Footnote
-                    icon={isCurrentIncluded ? ShieldCheck : EyeOff}
-                    text={t(isCurrentIncluded ? 'watermark.originalUnchanged' : 'watermark.pageLeftOut')}
-                  />
-                </View>
+                {!(isCompact && isCurrentIncluded) && (
+                  <View style={styles.footnote}>
+                    <Footnote
+                      icon={isCurrentIncluded ? ShieldCheck : EyeOff}
+                      text={t(isCurrentIncluded ? 'watermark.originalUnchanged' : 'watermark.pageLeftOut')}
+                    />
+                  </View>
+                )}
                 <PageStrip
                   pages={pages}
                   current={current}

@@ -1,6 +1,7 @@
 export const watermark = {
   title: 'Watermarked copy',
   pagePosition: 'Page {{page}} of {{count}}',
+  shortPagePosition: '{{page}}/{{count}}',
   purposeLabel: 'What is this copy for?',
   purposeRequired: 'Say what this copy is for.',
   purposeTooLong: 'Use up to 60 characters.',

@@ -8,6 +8,7 @@ import { Button, ConfirmDialog, Footnote, IconButton, Screen, StackHeader } from
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useBackHandler } from '@/hooks/common/useBackHandler';
 import { useCoverEditing } from '@/hooks/watermark/useCoverEditing';
+import { useIsCompact } from '@/hooks/watermark/useIsCompact';
 import type { SensitiveDetails } from '@/hooks/watermark/useSensitiveDetails';
 import type { WatermarkEditorState } from '@/hooks/watermark/useWatermarkEditor';
 import { t } from '@/i18n';
@@ -28,13 +29,18 @@ export function CoverMode({ editor, sensitiveDetails, onClose }: CoverModeProps)
   const { current, includedPages, showPage } = editor.selection;
   const editing = useCoverEditing(editor);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isCompact = useIsCompact();
   const requestClose = () => (editing.hasChanges ? setIsConfirmingDiscard(true) : onClose());
   useBackHandler(true, requestClose);
   useAnnouncement(t('watermark.cover.title'));
 
   return (
     <Screen edges={['top']} background="previewBackground">
-      <StackHeader title={t('watermark.cover.title')} navigationIcon="close" onNavigate={requestClose}>
+      <StackHeader
+        title={t(isCompact ? 'watermark.cover.open' : 'watermark.cover.title')}
+        navigationIcon="close"
+        onNavigate={requestClose}
+      >
         <IconButton
           icon={Undo2}
           label={t('watermark.cover.undo')}

@@ -6,9 +6,9 @@ import { scaleSize, type Size } from '@/utils/geometry';
 import { getLuminance } from './ink';
 import { readRgba, renderImage, withResources } from './skiaResources';
 
-const SAMPLES_PER_EM = 6;
+const SAMPLES_PER_EM = 4;
 /** In samples. Wide enough to merge printed text into its paper, and narrow enough to follow the edge of a card. */
-const BLUR_SIGMA = 2;
+const BLUR_SIGMA = 1.5;
 
 /** Returns the page's local luminance, from 0 to 1, at a point in em. */
 export type LuminanceMap = (point: SkPoint) => number;

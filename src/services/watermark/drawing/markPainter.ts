@@ -16,6 +16,8 @@ import { traceOutlines, type LineOutline } from './stampOutline';
 const MAX_ASPECT_RATIO = 1.6;
 /** Bounds the number of rows on a page that is only a sliver. */
 const MAX_PAGE_LENGTH_IN_EM = 1500;
+/** From this text size on, the stamp's own antialiasing is enough, and filtering it again only costs time. */
+const MIN_UNFILTERED_EM_PIXELS = 64;
 
 function getEmPixels({ width, height }: Size): number {
   const emPixels = Math.min(width, height * MAX_ASPECT_RATIO) * tokens.watermark.fontSizeToPageWidthRatio;
@@ -48,8 +50,9 @@ export function createMarkPainter(
   const texelsPerEm = { x: texture.width() / stamp.width, y: texture.height() / stamp.height };
   const rows = layOutRows(getPageSizeInEm(size), stamp, style);
   const outlines = traceOutlines(skia, stamp);
+  const filter = emPixels < MIN_UNFILTERED_EM_PIXELS ? FilterMode.Linear : FilterMode.Nearest;
   const paint = track(Skia.Paint());
-  paint.setShader(track(texture.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)));
+  paint.setShader(track(texture.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, MipmapMode.None)));
 
   /** The outline is empty at its ends, so the triangles that join two repeats of the stamp have no area. */
   function createStrip(row: MarkRow, outline: LineOutline, getPageLuminance: LuminanceMap): SkVertices {

@@ -44,8 +44,9 @@ export function recordPage(
   style: MarkStyle,
   size: Size,
 ): SkPicture {
-  const { Skia, ClipOp, FilterMode, MipmapMode } = skia;
+  const { Skia, AlphaType, ClipOp, FilterMode, MipmapMode } = skia;
   const imageSize = { width: image.width(), height: image.height() };
+  const isOpaque = image.getImageInfo().alphaType === AlphaType.Opaque;
   const boxes = redactions.map((box) => expandRedaction(box, sourceSize, imageSize));
   const boxColor = Skia.Color(tokens.watermark.redactionColor);
   const getBounds = ({ width, height }: Size) => Skia.XYWHRect(0, 0, width, height);
@@ -57,7 +58,7 @@ export function recordPage(
     function drawImage(canvas: SkCanvas, target: Size, isSmooth: boolean): void {
       const filter = isSmooth ? FilterMode.Linear : FilterMode.Nearest;
       const mipmap = isSmooth ? MipmapMode.Linear : MipmapMode.None;
-      canvas.drawColor(Skia.Color('white'));
+      if (!isOpaque) canvas.drawColor(Skia.Color('white'));
       canvas.drawImageRectOptions(image, getBounds(imageSize), getBounds(target), filter, mipmap, imagePaint);
     }
 

@@ -8,10 +8,10 @@ import { renderImage, withResources } from './skiaResources';
 /** The label is laid out at one size and then scaled, so that it breaks identically in the preview and the export. */
 const LAYOUT_FONT_SIZE = 100;
 const UNBOUNDED_WIDTH = 100_000;
-// In em. A page is about 28 em wide, so a longer line would never appear whole.
-const MAX_LINE_WIDTH = 21;
+// In em. A page is about 33 em wide, so a longer line would never appear whole.
+const MAX_LINE_WIDTH = 23;
 const LINE_BREAK_ALLOWANCE = 2;
-const REPEAT_GAP = 1.6;
+const REPEAT_GAP = 2.4;
 const LINE_HEIGHT = 1.25;
 const WRAPPED_SCALE = 0.8;
 

@@ -4,8 +4,8 @@ import { readRgba } from './skiaResources';
 import type { Stamp } from './stamp';
 
 /** In em. */
-const COLUMN_WIDTH = 0.18;
-const SAMPLES_PER_EM = 48;
+const COLUMN_WIDTH = 0.2;
+const SAMPLES_PER_EM = 50;
 
 /** Measured from the top of the stamp. */
 interface Extent {
