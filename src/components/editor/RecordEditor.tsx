@@ -23,8 +23,12 @@ import { PartSheet } from './PartSheet';
 import { PartSources } from './PartSources';
 import { TextPartSheet } from './TextPartSheet';
 
+/**
+ * The default `mode` wraps the scroll view in another native view. The list's gestures would attach to that one, and
+ * its pan would then cancel scrolling.
+ */
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView {...props} bottomOffset={spacing.xxl} />;
+  return <KeyboardAwareScrollView {...props} mode="layout" bottomOffset={spacing.xxl} />;
 }
 
 /** The form is the header and footer of the parts list, which keeps 200 parts virtualized. */
@@ -51,7 +55,7 @@ export function RecordEditor({ openedDraft }: { openedDraft: Draft }): ReactElem
           <Notice tone="error" title={t('editor.saveFailed')} message={getErrorMessage(saveError)} />
         </View>
       )}
-      <View style={[styles.form, isSaving && styles.inert]}>
+      <View collapsable={false} style={[styles.form, isSaving && styles.inert]}>
         <ReorderableList
           ref={listRef}
           data={parts}
