@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlay } from '@/hooks/common/useOverlay';
 import { t } from '@/i18n';
@@ -47,10 +48,13 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   useOverlay(isVisible, title);
+  const insets = useSafeAreaInsets();
+  // Not a percentage: on iOS, Paper applies it to an inner view, where it would refer to the dialog's own height.
+  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - 2 * spacing.xl;
   if (!isVisible) return null;
   return (
     <Portal>
-      <Dialog visible dismissable={!isBusy} onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible dismissable={!isBusy} onDismiss={onCancel} style={{ maxHeight }}>
         <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" variant="headlineSmall">
             {title}
@@ -76,7 +80,6 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%' },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
   actions: {

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
@@ -56,11 +57,14 @@ const toastConfig: ToastConfig = {
 /** Shows toasts above the tab bar or a footer. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library's `avoidKeyboard` works only on iOS, and Android's edge-to-edge window does not resize either.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   return (
     <Toast
       config={toastConfig}
       position="bottom"
-      bottomOffset={insets.bottom + sizes.tabBarHeight + spacing.md}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + sizes.tabBarHeight + spacing.md}
       visibilityTime={durationsMs.toast}
       onShow={() => useToastVisibilityStore.setState(true)}
       onHide={() => useToastVisibilityStore.setState(false)}
