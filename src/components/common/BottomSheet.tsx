@@ -77,7 +77,7 @@ function SheetContent({
     });
 
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} style={styles.fill}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={styles.fill}>
       <Animated.View
         aria-hidden
         entering={fadeIn}

@@ -12,9 +12,16 @@ interface ScreenProps extends PropsWithChildren {
   /** The safe-area insets to apply besides left and right. The tab bar applies the bottom one itself. */
   edges?: ('top' | 'bottom')[];
   background?: ColorRole;
+  /** Keeps the screen reachable by screen readers while a sheet or dialog is open beneath it. */
+  isAboveOverlays?: boolean;
 }
 
-export function Screen({ edges = ['top', 'bottom'], background = 'background', children }: ScreenProps): ReactElement {
+export function Screen({
+  edges = ['top', 'bottom'],
+  background = 'background',
+  isAboveOverlays,
+  children,
+}: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const importance = useBackgroundAccessibility();
@@ -25,8 +32,10 @@ export function Screen({ edges = ['top', 'bottom'], background = 'background', c
     paddingRight: insets.right,
   };
   return (
+    // Without `collapsable`, each change of importance would reparent the native children and reload a PDF view.
     <View
-      importantForAccessibility={importance}
+      collapsable={false}
+      importantForAccessibility={isAboveOverlays ? 'auto' : importance}
       style={[styles.fill, padding, { backgroundColor: colors[background] }]}
     >
       {children}

@@ -26,7 +26,7 @@ export function LockScreen(): ReactElement {
   useBackHandler(true, () => BackHandler.exitApp());
 
   return (
-    <Screen background="brandBackground">
+    <Screen background="brandBackground" isAboveOverlays>
       <StatusBar style="light" />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.centered}>
         <BrandMark size={MARK_WIDTH} />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useIsLocked } from '@/hooks/lock/useIsLocked';
@@ -9,10 +9,11 @@ import { useIsLocked } from '@/hooks/lock/useIsLocked';
  */
 export function useAnnouncement(message: string | null | undefined): void {
   const isLocked = useIsLocked();
-  const announce = useEffectEvent((text: string) => {
-    if (!isLocked) AccessibilityInfo.announceForAccessibility(text);
-  });
+  // Not `useEffectEvent`: inside a `memo` component, React 19.2 keeps the callback of the first render.
+  const previousMessage = useRef<typeof message>(null);
   useEffect(() => {
-    if (message) announce(message);
-  }, [message]);
+    if (message && message !== previousMessage.current && !isLocked)
+      AccessibilityInfo.announceForAccessibility(message);
+    previousMessage.current = message;
+  }, [isLocked, message]);
 }

@@ -1,10 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { memo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { BottomSheet, HighlightedText, Screen, SegmentedChoice, Text } from '@/components/common';
 import { AdaptersContext } from '@/device/AdaptersContext';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import * as largeTextModule from '@/hooks/common/useIsLargeText';
+import { IsLockedContext } from '@/hooks/lock/useIsLocked';
 import { ThemeProvider } from '@/theme';
 
 import { createTestAdapters } from '../../support/createTestAdapters';
@@ -53,6 +55,25 @@ test('highlighted text marks its ranges and keeps the text between them', async 
   expect(screen.getAllByTestId('highlight').map((element) => element.props.children)).toEqual(['rent', 'deposit']);
 });
 
+test('a memoized component announces nothing while locked, and does not repeat it after unlocking', () => {
+  const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const Reply = memo(function Reply({ text }: { text: string }) {
+    useAnnouncement(text);
+    return null;
+  });
+  const createReply = (text: string, isLocked: boolean) => (
+    <IsLockedContext value={isLocked}>
+      <Reply text={text} />
+    </IsLockedContext>
+  );
+
+  render(createReply('Waiting', false));
+  screen.rerender(createReply('Your passport expires in May', true));
+  screen.rerender(createReply('Your passport expires in May', false));
+
+  expect(announceSpy.mock.calls).toEqual([['Waiting']]);
+});
+
 describe('a sheet on Android', () => {
   function ScreenWithSheet() {
     const [isVisible, setIsVisible] = useState(true);
@@ -70,6 +91,19 @@ describe('a sheet on Android', () => {
     await renderThemed(<ScreenWithSheet />);
     await screen.findByText('Options');
     expect(screen.queryByText('Behind the sheet')).not.toBeOnTheScreen();
+  });
+
+  test('leaves a screen above it reachable by screen readers', async () => {
+    await renderThemed(
+      <>
+        <ScreenWithSheet />
+        <Screen isAboveOverlays>
+          <Text>Unlock</Text>
+        </Screen>
+      </>,
+    );
+    await screen.findByText('Options');
+    expect(screen.getByText('Unlock')).toBeOnTheScreen();
   });
 
   test('closes on the back button, which then does not navigate', async () => {
