@@ -24,8 +24,11 @@ const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 
 /** Returns formatters that follow the phone's locale. */
 export function createFormatters(system: Pick<System, 'getLocale' | 'getTime'>): Formatters {
+  // The date picker and stored dates are Gregorian, also where the locale's default calendar is not.
   const formatDateTime = (date: DateInput, options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(system.getLocale().languageTag, options).format(dayjs(date).toDate());
+    new Intl.DateTimeFormat(system.getLocale().languageTag, { ...options, calendar: 'gregory' }).format(
+      dayjs(date).toDate(),
+    );
   const formatNumber = (value: number, options: Intl.NumberFormatOptions) =>
     new Intl.NumberFormat(system.getLocale().languageTag, options).format(value);
   const getYearOption = (date: DateInput) => (dayjs(date).isSame(system.getTime(), 'year') ? undefined : 'numeric');

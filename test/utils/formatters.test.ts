@@ -25,3 +25,7 @@ test.each([
 ])('in %s a size of %d bytes is %s', (languageTag, byteCount, expected) => {
   expect(createFormattersFor(languageTag).formatByteSize(byteCount)).toBe(expected.replace(' ', '\u00a0'));
 });
+
+test('a month is Gregorian in a locale with another calendar', () => {
+  expect(createFormattersFor('en-GB-u-ca-persian').formatMonth('2027-06-01')).toBe('June 2027');
+});
