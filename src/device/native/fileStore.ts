@@ -36,10 +36,8 @@ export const fileStore: FileStore = {
     return file.exists ? file.size : null;
   },
 
-  async listDirectory(uri) {
-    const directory = new Directory(uri);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
-  },
+  // `Directory.list` blocks JavaScript while it creates a native object for each of a library's files.
+  listDirectory: async (uri) => (new Directory(uri).exists ? BlobUtil.fs.ls(toBlobUtilPath(uri)) : []),
 
   createDirectory: async (uri) => new Directory(uri).create({ intermediates: true, idempotent: true }),
   copyFile: async (sourceUri, targetUri) => new File(sourceUri).copy(new File(targetUri), { overwrite: true }),

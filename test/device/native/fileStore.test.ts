@@ -4,10 +4,17 @@ import BlobUtil from 'react-native-blob-util';
 import { fileStore, prepareLibraryDirectory } from '@/device/native/fileStore';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
-jest.mock('react-native-blob-util', () => ({ fs: { hash: jest.fn() }, ios: { excludeFromBackupKey: jest.fn() } }));
+jest.mock('react-native-blob-util', () => ({
+  fs: { hash: jest.fn(), ls: jest.fn() },
+  ios: { excludeFromBackupKey: jest.fn() },
+}));
 jest.mock('expo-file-system', () => ({
   Paths: { document: { uri: 'file:///My%20App/Documents/' }, cache: { uri: 'file:///My%20App/Caches/' } },
-  Directory: jest.fn((parent: { uri: string }, name: string) => ({ uri: `${parent.uri}${name}/`, create: jest.fn() })),
+  Directory: jest.fn((parent: { uri: string }, name: string) => ({
+    uri: `${parent.uri}${name}/`,
+    exists: true,
+    create: jest.fn(),
+  })),
 }));
 
 it('reports directory URIs without a trailing slash', () => {
@@ -24,6 +31,13 @@ it.each([
   await fileStore.computeSha256(uri);
 
   expect(BlobUtil.fs.hash).toHaveBeenLastCalledWith(expectedPath, 'sha256');
+});
+
+it('lists a directory through its decoded path', async () => {
+  jest.mocked(BlobUtil.fs.ls).mockResolvedValueOnce(['a.jpg']);
+
+  expect(await fileStore.listDirectory('file:///My%20App/originals')).toEqual(['a.jpg']);
+  expect(BlobUtil.fs.ls).toHaveBeenCalledWith('/My App/originals');
 });
 
 it('excludes the library from iOS backups by its encoded path', async () => {
