@@ -51,7 +51,8 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so this must precede expo-notifications.
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
-    'expo-router',
+    // The generated sheaf://_sitemap screen is a development aid, and replaces the root layout with its lock.
+    ['expo-router', { sitemap: false }],
     // The interface is English, and a mirrored layout would move highlights and covers away from their words.
     ['expo-localization', { supportsRTL: false }],
     [
