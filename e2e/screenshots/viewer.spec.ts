@@ -37,6 +37,45 @@ test('viewer with matches', async ({ app, page, capture }) => {
   await capture('viewer-text');
 });
 
+test('viewer with a video and an empty text', async ({ app, page, capture }) => {
+  await app.open({ recognition: 'fake' });
+  const record = await app.evaluate(async (sheaf) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 360 });
+    const context = canvas.getContext('2d');
+    if (!context) throw new Error('The canvas has no 2d context.');
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+    const chunks: Blob[] = [];
+    recorder.ondataavailable = ({ data }) => chunks.push(data);
+    recorder.start(100);
+    // The recorder receives a frame only when the canvas is drawn on.
+    while (chunks.filter((chunk) => chunk.size > 0).length < 5) {
+      context.fillStyle = 'slategray';
+      context.fillRect(0, 0, canvas.width, canvas.height);
+      await new Promise(requestAnimationFrame);
+    }
+    await new Promise((resolve) => {
+      recorder.onstop = resolve;
+      recorder.stop();
+    });
+    const video = new Uint8Array(await new Blob(chunks).arrayBuffer());
+    return sheaf.saveRecord({
+      title: 'Flat handover',
+      files: [
+        { filename: 'Walk-through.webm', mime: 'video/webm', bytes: video },
+        { filename: 'Meter readings.txt', mime: 'text/plain', bytes: new Uint8Array() },
+      ],
+    });
+  });
+
+  await app.navigate(`/viewer?recordId=${record.id}&partId=${record.parts[0]?.id}`);
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await capture('viewer-video');
+
+  await page.getByRole('button', { name: 'Meter readings.txt' }).click();
+  await expect(page.getByText('Nothing to show')).toBeVisible();
+  await capture('viewer-text-empty');
+});
+
 test('viewer with every kind of part', async ({ app, page, capture }) => {
   await app.open({ recognition: 'fake' });
   const record = await app.evaluate(async (sheaf, lockedPdfBytes) => {
