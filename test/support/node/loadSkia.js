@@ -9,8 +9,28 @@ const fontPaths = require('../../../dev/standIns/fonts.json');
 
 let skiaPromise;
 
+/** Like the phone's raster surfaces. CanvasKit's default is not premultiplied, and converts every pixel that it draws. */
+function createPremultipliedSurface(canvasKit, width, height) {
+  const { AlphaType, ColorSpace, ColorType } = canvasKit;
+  const info = {
+    width,
+    height,
+    alphaType: AlphaType.Premul,
+    colorType: ColorType.RGBA_8888,
+    colorSpace: ColorSpace.SRGB,
+  };
+  const pixels = canvasKit.Malloc(Uint8Array, width * height * 4);
+  const surface = canvasKit.MakeRasterDirectSurface(info, pixels, width * 4);
+  surface.dispose = () => {
+    surface.delete();
+    canvasKit.Free(pixels);
+  };
+  return surface;
+}
+
 async function createSkia() {
   const canvasKit = await initCanvasKit();
+  canvasKit.MakeSurface = (width, height) => createPremultipliedSurface(canvasKit, width, height);
   const Skia = JsiSkApi(canvasKit);
   let fontProvider;
 
