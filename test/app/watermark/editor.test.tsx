@@ -53,7 +53,9 @@ test('the preview is drawn again for each keystroke and slider move', async () =
   fireEvent.changeText(screen.getByLabelText(PURPOSE_LABEL), 'F');
   await screen.findByLabelText(/marked “\u2068F\u2069 · /);
   const typedPicture = getPicture();
-  fireEvent(screen.getByLabelText('Opacity'), 'valueChange', 60);
+  // Jest's window has large text, which moves the slider under Options.
+  await pressByLabel('Options');
+  fireEvent(await screen.findByLabelText('Opacity'), 'valueChange', 60);
   await screen.findByText('60%', { includeHiddenElements: true });
   expect(new Set([emptyPicture, typedPicture, getPicture()]).size).toBe(3);
 });
@@ -104,7 +106,7 @@ test('a page that is left out is not exported', async () => {
 test('a swipe turns the page', async () => {
   await openWithPages(2);
   fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX: -20 }, { translationX: -120 }]);
-  expect(await screen.findByText('Page 2 of 2')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Preview of page 2/)).toBeOnTheScreen();
 });
 
 test('from the viewer, a 500-page PDF opens on its page and renders no other at full size', async () => {
