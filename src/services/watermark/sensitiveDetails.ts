@@ -14,7 +14,7 @@ const PADDING = { ofBox: 0.12, max: 0.004 };
 const NUMBER_PATTERN =
   /(?:\b[A-Z]{2}\d\d [A-Z]{4} )?(?:\b[A-Z]{1,4}-)?[A-Z]*\d[A-Z\d]*(?:[ ./-][A-Z]{0,4}\d[A-Z\d]*)*/g;
 /** "1,860.00" or "2.340,00". Amounts are what a payslip is sent for, so they are not suggested. */
-const AMOUNT_PATTERN = /(?<![\d.,])(?:\d{1,3}(?:[.,']\d{3})+|\d+)[.,]\d\d(?![.,-]?\d)/g;
+const MONEY_PATTERN = /(?<![\d.,])(?:\d{1,3}(?:[.,']\d{3})+|\d+)[.,]\d\d(?![.,-]?\d)/g;
 /** Letters that recognizers return for digits. */
 const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', Q: '0', D: '0', I: '1', L: '1', Z: '2', S: '5', B: '8' };
 
@@ -90,7 +90,7 @@ function findInColumn(pageText: string, { start, end }: Span): (Span & Pick<Sens
   const mask = (match: string) => '#'.repeat(match.length);
   const dates = findMatches(text, DATE_PATTERN, start);
   const numbers = findMatches(
-    text.replace(DATE_PATTERN, mask).replace(AMOUNT_PATTERN, mask),
+    text.replace(DATE_PATTERN, mask).replace(MONEY_PATTERN, mask),
     NUMBER_PATTERN,
     start,
   ).filter((span) => pageText.slice(span.start, span.end).replace(/\D/g, '').length >= MIN_DIGIT_COUNT);
