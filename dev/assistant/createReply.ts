@@ -6,12 +6,12 @@ import { DATE_PATTERN, getDateKeys } from '@/services/watermark/datePatterns';
 import type { SentInput } from '../../test/fakes/startFakeAiEndpoint';
 
 const DOCUMENT_KINDS = [
-  { pattern: /passport|identity|licen[cs]e/i, name: 'an identity document', category: 'Identity', type: 'expiry' },
-  { pattern: /insurance|policy/i, name: 'an insurance policy', category: 'Insurance', type: 'renewal' },
-  { pattern: /lease|tenan|\brent/i, name: 'a rental agreement', category: 'Home', type: 'renewal' },
-  { pattern: /receipt|warranty/i, name: 'a receipt', category: 'Receipts', type: 'expiry' },
-  { pattern: /\bbill|invoice|amount due/i, name: 'a bill', category: 'Bills', type: 'payment' },
-  { pattern: /member/i, name: 'a membership', category: 'Memberships', type: 'renewal' },
+  { pattern: /passport|identity|licen[cs]e/gi, name: 'an identity document', category: 'Identity', type: 'expiry' },
+  { pattern: /insurance|policy/gi, name: 'an insurance policy', category: 'Insurance', type: 'renewal' },
+  { pattern: /\blease|tenan|\brent/gi, name: 'a rental agreement', category: 'Home', type: 'renewal' },
+  { pattern: /receipt|warranty/gi, name: 'a receipt', category: 'Receipts', type: 'expiry' },
+  { pattern: /\bbill|invoice|amount due/gi, name: 'a bill', category: 'Bills', type: 'payment' },
+  { pattern: /member/gi, name: 'a membership', category: 'Memberships', type: 'renewal' },
 ];
 const OTHER_KIND = { name: 'a document', category: null, type: 'expiry' };
 
@@ -31,9 +31,17 @@ function findUpcomingDate(text: string, today: string): string | undefined {
     .at(-1);
 }
 
+function findDocumentKind(text: string): { name: string; category: string | null; type: string } {
+  const kinds = DOCUMENT_KINDS.map((kind) => ({ ...kind, matchCount: text.match(kind.pattern)?.length ?? 0 }));
+  const [bestKind] = kinds
+    .filter((kind) => kind.matchCount > 0)
+    .sort((first, second) => second.matchCount - first.matchCount);
+  return bestKind ?? OTHER_KIND;
+}
+
 function createProposal({ excerpts, message, today }: SentInput & { task: 'file' }): object {
   const text = [...excerpts, message].join('\n');
-  const { name, category, type } = DOCUMENT_KINDS.find(({ pattern }) => pattern.test(text)) ?? OTHER_KIND;
+  const { name, category, type } = findDocumentKind(text);
   const heading =
     text
       .split('\n')

@@ -62,7 +62,7 @@ export function AttachmentStrip({ attachments, onRemove }: AttachmentStripProps)
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: spacing.sm, padding: spacing.sm, paddingBottom: 0 },
+  strip: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.xs },
   attachment: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -54,23 +54,23 @@ export function BlockedAssistant({ remainingSteps, unsavedDrafts }: BlockedAssis
     <>
       <UnsavedDraftNotice drafts={unsavedDrafts} />
       <EmptyState icon={Sparkles} title={t('assistant.blocked.title')} message={t('assistant.blocked.message')}>
-        <View style={styles.setup}>
-          <Card style={styles.steps}>
-            {SETUP_STEPS.map((step, index) => (
-              <StepRow key={step} step={step} number={index + 1} isDone={!remainingSteps.includes(step)} />
-            ))}
-          </Card>
-          <Button size="large" label={t('assistant.openSettings')} onPress={() => router.navigate('/ai-settings')} />
-          <Footnote text={t('assistant.blocked.footnote')} />
-        </View>
+        <Card style={styles.steps}>
+          {SETUP_STEPS.map((step, index) => (
+            <StepRow key={step} step={step} number={index + 1} isDone={!remainingSteps.includes(step)} />
+          ))}
+        </Card>
       </EmptyState>
+      <View style={styles.footer}>
+        <Button size="large" label={t('assistant.openSettings')} onPress={() => router.navigate('/ai-settings')} />
+        <Footnote text={t('assistant.blocked.footnote')} />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  setup: { gap: spacing.lg },
-  steps: { gap: spacing.lg, padding: spacing.lg },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  steps: { gap: spacing.md, padding: spacing.lg },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   marker: {
     width: sizes.iconSizeLarge,

@@ -11,6 +11,7 @@ import { DeniedAccessNotice, RefusedFilesNotice } from '@/components/editor/Impo
 import type { Composer } from '@/hooks/assistant/useComposer';
 import { useIsOffline } from '@/hooks/assistant/useIsOffline';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { t } from '@/i18n';
 import { radii, sizes, spacing, typography, useAppTheme } from '@/theme';
 
@@ -46,6 +47,9 @@ interface ComposerPanelProps {
 export function ComposerPanel({ composer, host, isRequestActive }: ComposerPanelProps): ReactElement {
   const { colors } = useAppTheme();
   const { text, textError, attachments, partImport } = composer;
+  // The empty field has one line, which the full placeholders overflow at large text sizes.
+  const isLargeText = useIsLargeText();
+  const placeholderKey = attachments.length > 0 ? 'attachedPlaceholder' : 'placeholder';
   const borderColor = textError ? colors.error : colors.outlineVariant;
 
   return (
@@ -70,13 +74,12 @@ export function ComposerPanel({ composer, host, isRequestActive }: ComposerPanel
               multiline
               numberOfLines={text === '' ? 1 : undefined}
               aria-label={t('assistant.composer.label')}
-              placeholder={t(
-                attachments.length > 0 ? 'assistant.composer.attachedPlaceholder' : 'assistant.composer.placeholder',
-              )}
+              placeholder={t(`assistant.composer.${isLargeText ? 'label' : placeholderKey}`)}
               placeholderTextColor={colors.onSurfaceVariant}
               selectionColor={colors.primary}
               value={text}
               onChangeText={composer.setText}
+              onFocus={composer.dismissPickNotices}
               maxFontSizeMultiplier={2}
               style={[styles.input, { color: colors.onSurface }]}
             />

@@ -17,6 +17,8 @@ export interface Composer {
   attachments: Draft['parts'];
   removeAttachment(partId: string): void;
   partImport: PartImport;
+  /** Makes room for the keyboard. */
+  dismissPickNotices(): void;
   isSourceSheetOpen: boolean;
   openSourceSheet(): void;
   closeSourceSheet(): void;
@@ -54,6 +56,9 @@ export function useComposer(draft: Draft): Composer {
     attachments: draft.parts,
     removeAttachment: removal.mutate,
     partImport,
+    dismissPickNotices() {
+      if (!partImport.isBusy) partImport.dismissErrors();
+    },
     isSourceSheetOpen,
     openSourceSheet() {
       Keyboard.dismiss();

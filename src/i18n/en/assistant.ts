@@ -69,7 +69,7 @@ export const assistant = {
   },
   composer: {
     label: 'Message',
-    placeholder: 'Ask, or attach a document',
+    placeholder: 'Ask, or attach a file',
     attachedPlaceholder: 'Add a note, or send',
     attach: 'Attach',
     send: 'Send',

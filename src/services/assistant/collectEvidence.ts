@@ -1,4 +1,4 @@
-import { selectTextsOfPart } from '@/db/repositories/pageTextRepository';
+import { selectPageText, selectTextsOfPart } from '@/db/repositories/pageTextRepository';
 
 import { readRecord } from '../records/recordStore';
 import type { RecordContent, StoredPart } from '../records/types';
@@ -6,14 +6,14 @@ import { createExcerpt } from '../search/createExcerpt';
 import type { Excerpt, TextRange } from '../search/types';
 import { DATE_PATTERN } from '../watermark/datePatterns';
 import { SEND_LIMITS } from './limits';
-import { rankRecords, type TermHit } from './rankRecords';
+import { HIT_EXCERPT_LENGTH, rankRecords, type TermHit } from './rankRecords';
 import type { AssistantContext, StoredQuote } from './types';
 
 const MAX_HITS_PER_RECORD = 4;
+const MAX_FURTHER_PAGE_COUNT = 2;
 const MAX_DATES_PER_RECORD = 3;
 const MAX_DATED_PAGE_COUNT = 20;
 const QUOTE_LENGTH = 80;
-const OPENING_LENGTH = 400;
 /** An excerpt starts a quarter of its length before the date, which is enough for the date's caption. */
 const DATE_EXCERPT_LENGTH = 200;
 
@@ -75,6 +75,38 @@ function findDatePassages(recordId: string, pages: RecordPage[]): Passage[] {
     });
 }
 
+/** Search gives one page of each part, and the answer can be on another. A term that is on few pages comes first. */
+async function findFurtherPages(
+  { database, search }: AssistantContext,
+  record: RecordContent<StoredPart>,
+  hits: TermHit[],
+): Promise<Passage[]> {
+  const pagesByHit = await Promise.all(
+    hits.slice(0, MAX_HITS_PER_RECORD).map(async ({ part: hitPart, page: hitPage, term }) => {
+      const part = record.parts.find(({ id }) => id === hitPart?.id);
+      if (!part) return [];
+      const pages = await search.findMatchesInPart(part.id, term);
+      return pages
+        .filter(({ page }) => page !== hitPage)
+        .sort((first, second) => second.matches.length - first.matches.length)
+        .map((page) => ({ ...page, part, term }));
+    }),
+  );
+  const bestPages = pagesByHit
+    .sort((first, second) => first.length - second.length)
+    .flat()
+    .slice(0, MAX_FURTHER_PAGE_COUNT);
+  const passages: Passage[] = [];
+  for (const { part, page, matches, term } of bestPages) {
+    const text = (await selectPageText(database, part.id, page))?.text;
+    if (text)
+      passages.push(
+        createPagePassage(record.id, { part, page, text }, term, cutExcerpt(text, matches, HIT_EXCERPT_LENGTH)),
+      );
+  }
+  return passages;
+}
+
 async function readLeadingPages({ database }: AssistantContext, parts: StoredPart[]): Promise<RecordPage[]> {
   const pages: RecordPage[] = [];
   for (const part of parts) {
@@ -91,7 +123,7 @@ function listPassages(record: RecordContent<StoredPart>, hits: TermHit[], pages:
   const passages = contentHits.slice(0, MAX_HITS_PER_RECORD).map((hit) => createHitPassage(record, hit));
   const [firstPage] = pages;
   if (firstPage && !contentHits.some((hit) => hit.field === 'text')) {
-    passages.push(createPagePassage(record.id, firstPage, '', cutExcerpt(firstPage.text, [], OPENING_LENGTH)));
+    passages.push(createPagePassage(record.id, firstPage, '', cutExcerpt(firstPage.text, [], HIT_EXCERPT_LENGTH)));
   }
   if (passages.length === 0) return hits.slice(0, 1).map((hit) => createHitPassage(record, hit));
   return [...passages, ...findDatePassages(record.id, pages)];
@@ -105,8 +137,11 @@ export async function collectEvidence(context: AssistantContext, terms: string[]
     const record = await readRecord(context.database, recordId);
     if (!record) continue;
     const currentHits = hits.filter(({ part }) => !part || record.parts.some(({ id }) => id === part.id));
+    const candidates = listPassages(record, currentHits, await readLeadingPages(context, record.parts));
+    const textHits = currentHits.filter((hit) => hit.field === 'text');
+    if (evidence.length === 0) candidates.push(...(await findFurtherPages(context, record, textHits)));
     const passages: Passage[] = [];
-    for (const passage of listPassages(record, currentHits, await readLeadingPages(context, record.parts))) {
+    for (const passage of candidates) {
       if (passage.text.length > remainingLength || passages.some(({ text }) => text === passage.text)) continue;
       passages.push(passage);
       remainingLength -= passage.text.length;

@@ -2,7 +2,7 @@ import type { SearchService } from '../search/searchService';
 import type { SearchHit } from '../search/types';
 import { SEND_LIMITS } from './limits';
 
-const HIT_EXCERPT_LENGTH = 400;
+export const HIT_EXCERPT_LENGTH = 400;
 const TITLE_WEIGHT = 2;
 const FIRST_TERM_WEIGHT = 2;
 

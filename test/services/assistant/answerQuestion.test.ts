@@ -24,6 +24,17 @@ test('a date on another page than the searched word is sent, and its quote opens
   expect(quotes).toMatchObject([{ record: { id: record.id }, page: 3, query: '18 June 2031' }]);
 });
 
+test('a clause on a later page than the first match is sent too', async () => {
+  const { library, endpoint } = await openAssistant();
+  const pages = [`Deposit: $900. ${BODY_TEXT}`, BODY_TEXT, `The deposit is returned in 14 days. ${BODY_TEXT}`];
+  await library.saveRecord({ title: 'Lease', files: [await createPdf(pages)] });
+  await library.waitForIndexing();
+  endpoint.enqueueReplies({ searchTerms: ['lease', 'deposit'] }, { answer: 'In 14 days.', sources: [2] });
+  const { quotes } = await sendAndWait(library, 'When is my deposit returned?');
+  expect(getSentRecords(endpoint)[0]!.excerpts.map(({ text }) => text)).toEqual([pages[0], pages[2]]);
+  expect(quotes).toMatchObject([{ page: 3, query: 'deposit' }]);
+});
+
 test('the latest dates are preferred', async () => {
   const { library, endpoint } = await openAssistant();
   const lines = [1991, 2020, 2021, 2022, 2031].map(
