@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Card, EmptyState, Footnote, Icon, Text } from '@/components/common';
+import { useIsCompact } from '@/hooks/paywall/useIsCompact';
 import { t } from '@/i18n';
 import { SETUP_STEPS, type SetupStep } from '@/services/assistant/aiSettings';
 import type { Draft } from '@/services/drafts/types';
@@ -50,16 +51,36 @@ interface BlockedAssistantProps {
 }
 
 export function BlockedAssistant({ remainingSteps, unsavedDrafts }: BlockedAssistantProps): ReactElement {
+  // Where space is short, the illustration would push the steps out of view.
+  const isCompact = useIsCompact();
+  const title = t('assistant.blocked.title');
+  const message = t('assistant.blocked.message');
+  const steps = (
+    <Card style={styles.steps}>
+      {SETUP_STEPS.map((step, index) => (
+        <StepRow key={step} step={step} number={index + 1} isDone={!remainingSteps.includes(step)} />
+      ))}
+    </Card>
+  );
+
   return (
     <>
       <UnsavedDraftNotice drafts={unsavedDrafts} />
-      <EmptyState icon={Sparkles} title={t('assistant.blocked.title')} message={t('assistant.blocked.message')}>
-        <Card style={styles.steps}>
-          {SETUP_STEPS.map((step, index) => (
-            <StepRow key={step} step={step} number={index + 1} isDone={!remainingSteps.includes(step)} />
-          ))}
-        </Card>
-      </EmptyState>
+      {isCompact ? (
+        <ScrollView contentContainerStyle={styles.compact}>
+          <Text role="heading" variant="headlineSmall" isCentered>
+            {title}
+          </Text>
+          <Text color="onSurfaceVariant" isCentered>
+            {message}
+          </Text>
+          {steps}
+        </ScrollView>
+      ) : (
+        <EmptyState icon={Sparkles} title={title} message={message}>
+          {steps}
+        </EmptyState>
+      )}
       <View style={styles.footer}>
         <Button size="large" label={t('assistant.openSettings')} onPress={() => router.navigate('/ai-settings')} />
         <Footnote text={t('assistant.blocked.footnote')} />
@@ -69,6 +90,7 @@ export function BlockedAssistant({ remainingSteps, unsavedDrafts }: BlockedAssis
 }
 
 const styles = StyleSheet.create({
+  compact: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
   footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
   steps: { gap: spacing.md, padding: spacing.lg },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -61,6 +61,7 @@ test('a photo is read on the phone, proposed, reviewed and saved', async () => {
     reminders: PROPOSAL.reminders,
     parts: [{ sha256: hashBytes(photo.bytes) }],
   });
+  await screen.findByText('Share original');
   await pressByLabel('Back');
   expect(await screen.findByLabelText('Open record')).toBeOnTheScreen();
 });
