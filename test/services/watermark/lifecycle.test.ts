@@ -185,7 +185,6 @@ describe('the history', () => {
 
   test('lists an identical copy once a day', async () => {
     const { library, record } = await openWithRecord();
-    library.fakes.system.setTime(new Date(2027, 2, 8, 12).getTime());
     await shareImages(library, record);
     await shareImages(library, record);
     expect(await library.services.watermark.listSharedCopies(record.id)).toHaveLength(1);

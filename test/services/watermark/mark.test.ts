@@ -64,8 +64,9 @@ describe('every cell of a 5 x 5 grid carries the mark', () => {
     expect(await findUnmarkedCells(await createFlatImage('white', { width: 2400, height: 400 }))).toEqual([]);
   });
 
-  test('at the lightest density', async () => {
-    expect(await findUnmarkedCells(await createFlatImage('white'), { density: 'light' })).toEqual([]);
+  test.each([1, 2, 3, 4, 5])('on a card at the lightest density, with seed %i', async (seed) => {
+    const card = await createFlatImage('white', { width: 800, height: 504 });
+    expect(await findUnmarkedCells(card, { density: 'light', seed })).toEqual([]);
   });
 });
 

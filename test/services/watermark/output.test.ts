@@ -5,10 +5,17 @@ import { loadSharp } from '../../support/node/createSharpDecoder';
 import { requireHostModule } from '../../support/node/hostRealm';
 import type { TestLibrary } from '../../support/openTestLibrary';
 import { createJpeg, createPdf } from '../../support/testFiles';
-import { createFlatImage, exportFile, exportFiles, getMean, openExportLibrary, readPixels } from './support';
+import {
+  createFlatImage,
+  EXPORT_TIME,
+  exportFile,
+  exportFiles,
+  getMean,
+  openExportLibrary,
+  readPixels,
+} from './support';
 
 const { PDFDocument, PDFName, PDFRawStream }: typeof import('pdf-lib') = requireHostModule('pdf-lib');
-const EXPORT_TIME = new Date(2027, 2, 8, 12).getTime();
 
 /** Returns the embedded images and, for each page, its size and text. */
 async function readPdf({ adapters }: TestLibrary, bytes: Uint8Array) {
@@ -167,7 +174,6 @@ describe('filenames', () => {
 
   test('several images are numbered, and the title is not used', async () => {
     const library = await openExportLibrary();
-    library.fakes.system.setTime(EXPORT_TIME);
     const copies = await exportFiles(library, [await createJpeg('Front'), await createJpeg('Back')], {
       format: 'images',
     });

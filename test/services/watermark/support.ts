@@ -12,6 +12,7 @@ import { listFilesBelow } from '../../support/libraryFiles';
 import { loadSharp } from '../../support/node/createSharpDecoder';
 import { openTestLibrary, type TestLibrary } from '../../support/openTestLibrary';
 
+export const EXPORT_TIME = new Date(2027, 2, 8, 12).getTime();
 export const PURPOSE = 'For rental application only';
 const CHARACTER_WIDTH = 0.01;
 const LINE_PITCH = 0.05;
@@ -23,8 +24,11 @@ export interface ExportInput extends Partial<WatermarkOptions> {
   redactions?: Rectangle[];
 }
 
-export function openExportLibrary(): Promise<TestLibrary> {
-  return openTestLibrary({ hasFullAccess: true, isStarted: false });
+/** The date is part of the mark, so the clock is set. */
+export async function openExportLibrary(): Promise<TestLibrary> {
+  const library = await openTestLibrary({ hasFullAccess: true, isStarted: false });
+  library.fakes.system.setTime(EXPORT_TIME);
+  return library;
 }
 
 /** Requests every page of `record`. */

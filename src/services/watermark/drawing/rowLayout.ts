@@ -20,6 +20,8 @@ const WAVE_AMPLITUDE: Range = [0.1, 0.18];
 const WAVELENGTH: Range = [11, 16];
 /** The row pitch in the tokens is that of a single line of this height. */
 const SINGLE_LINE_HEIGHT = 1.25;
+/** With fewer, the lightest density would leave whole fields of a card unmarked. */
+const MIN_ROW_COUNT = 7;
 
 export interface MarkRow {
   /** The span of the row that crosses the page. */
@@ -49,7 +51,9 @@ function clipRow(top: number, { width, height }: Size, margin: number): Pick<Mar
 export function layOutRows(page: Size, stamp: Size, { density, seed }: Pick<MarkStyle, 'density' | 'seed'>): MarkRow[] {
   const generator = mersenne(seed);
   const pick = ([min, max]: Range) => min + uniformFloat64(generator) * (max - min);
-  const pitch = tokens.watermark.rowPitchToFontSizeRatio[density] + stamp.height - SINGLE_LINE_HEIGHT;
+  const lastTop = page.height * COSINE - page.width * SINE;
+  const singleLinePitch = Math.min(tokens.watermark.rowPitchToFontSizeRatio[density], lastTop / MIN_ROW_COUNT);
+  const pitch = singleLinePitch + stamp.height - SINGLE_LINE_HEIGHT;
 
   function createRow(top: number): MarkRow {
     const amplitude = pick(WAVE_AMPLITUDE);
@@ -68,7 +72,6 @@ export function layOutRows(page: Size, stamp: Size, { density, seed }: Pick<Mark
   }
 
   const rows: MarkRow[] = [];
-  const lastTop = page.height * COSINE - page.width * SINE;
   for (let top = pick([-pitch / 2, pitch / 2]); top < lastTop; top += pitch * pick(PITCH_FACTOR)) {
     rows.push(createRow(top));
   }
