@@ -35,6 +35,7 @@ export function mergeDraftChanges(
   const differingKeys = listDifferences(getRecordValues(edited), getRecordValues(stored));
   if (differingKeys.some((key) => editedKeys.includes(key) && syncedKeys.includes(key))) return null;
 
+  const addedReminders = edited.reminders.filter(({ id }) => !stored.reminders.some((other) => other.id === id));
   const getSource = (key: EditableKey) => (editedKeys.includes(key) ? edited : stored);
   return {
     ...stored,
@@ -42,6 +43,6 @@ export function mergeDraftChanges(
     note: getSource('note').note,
     category: getSource('categoryId').category,
     parts: getSource('partIds').parts,
-    reminders: [...stored.reminders, ...edited.reminders],
+    reminders: [...stored.reminders, ...addedReminders],
   };
 }

@@ -1,5 +1,7 @@
 import { selectCategory } from '@/db/repositories/categoryRepository';
 import { deleteDraftRow, selectDraft } from '@/db/repositories/draftRepository';
+import { selectPart } from '@/db/repositories/partRepository';
+import { selectRecordVersion } from '@/db/repositories/recordVersionRepository';
 import type { SqlExecutor } from '@/device/SqliteConnection';
 import type { System } from '@/device/System';
 import { recordFormSchema } from '@/forms/recordForm';
@@ -8,7 +10,7 @@ import { logError } from '@/utils/logError';
 import { assertCanActivateRecord } from '../billing/freeLimit';
 import { findOrCreateCategory } from '../categories/categoryService';
 import { copyWithProgress, type CopyProgress } from '../files/copyWithProgress';
-import { getDraftPath, getOriginalPath } from '../files/libraryFiles';
+import { getOriginalPath, isInDrafts } from '../files/libraryFiles';
 import { assertFileFits } from '../files/storageLimits';
 import { purgeDeletedContent } from '../records/purgeDeletedContent';
 import { createNextVersion, readRecord, releaseParts, writeRecord } from '../records/recordStore';
@@ -16,7 +18,7 @@ import type { Category, PartFile, RecordContent } from '../records/types';
 import type { ServiceContext } from '../ServiceContext';
 import { ServiceError } from '../ServiceError';
 import { requireDraft } from './changeDraft';
-import { mergeDraftChanges } from './draftChanges';
+import { hasDraftChanges, mergeDraftChanges } from './draftChanges';
 import type { StoredDraft } from './types';
 
 export interface SaveResult {
@@ -25,8 +27,17 @@ export interface SaveResult {
   isSavedAsCopy: boolean;
 }
 
-function isInDrafts(part: PartFile): boolean {
-  return part.localPath === getDraftPath(part);
+/**
+ * False for an edit, and also for a new record that sync has already delivered:
+ * after a phone-to-phone transfer both phones have the draft, and each can save it.
+ */
+async function isNewRecord(sql: SqlExecutor, draft: StoredDraft): Promise<boolean> {
+  return (await selectRecordVersion(sql, draft.id)) === null;
+}
+
+async function findUnstoredParts(sql: SqlExecutor, parts: PartFile[]): Promise<PartFile[]> {
+  const storedParts = await Promise.all(parts.map((part) => selectPart(sql, part.id)));
+  return parts.filter((_, index) => storedParts[index] === null);
 }
 
 async function copyToOriginals(
@@ -62,7 +73,7 @@ async function buildRecord(sql: SqlExecutor, system: System, draft: StoredDraft)
     isConflictCopy: false,
     createdAt: system.getTime(),
   };
-  if (draft.origin !== 'edit') {
+  if (await isNewRecord(sql, draft)) {
     await assertCanActivateRecord(sql);
     return edited;
   }
@@ -94,8 +105,12 @@ export function saveDraft(
   async function commitDraft(sql: SqlExecutor): Promise<{ recordId: string; releasedParts: PartFile[] }> {
     // Read again: typing may have changed the fields during the copy. `libraryLock` keeps the parts as they were.
     const draft = await requireDraft(sql, draftId);
-    const record = await buildRecord(sql, adapters.system, draft);
     await deleteDraftRow(sql, draftId);
+    // A version without a change would still outrank another phone's edit, and turn that edit into a copy.
+    if (!hasDraftChanges(draft) && (await readRecord(sql, draftId))) {
+      return { recordId: draftId, releasedParts: await releaseParts(sql, draft.parts) };
+    }
+    const record = await buildRecord(sql, adapters.system, draft);
     const replacedParts = await writeRecord(sql, record, await createNextVersion(sql, adapters.system, record.id));
     return { recordId: record.id, releasedParts: [...replacedParts, ...(await releaseParts(sql, draft.parts))] };
   }
@@ -103,8 +118,9 @@ export function saveDraft(
   return libraryLock.runExclusive(async () => {
     const draft = await requireDraft(database, draftId);
     // Refuse before copying; the transaction checks again.
-    if (draft.origin !== 'edit') await assertCanActivateRecord(database);
-    const newParts = draft.parts.filter(isInDrafts);
+    if (await isNewRecord(database, draft)) await assertCanActivateRecord(database);
+    const importedParts = draft.parts.filter(isInDrafts);
+    const newParts = await findUnstoredParts(database, importedParts);
 
     async function copyAndCommit(): ReturnType<typeof commitDraft> {
       for (const [index, part] of newParts.entries()) {
@@ -120,7 +136,10 @@ export function saveDraft(
       if (await selectDraft(database, draftId)) await removeFiles(context, newParts.map(getOriginalPath));
       throw error;
     });
-    await removeFiles(context, newParts.map(getDraftPath));
+    await removeFiles(
+      context,
+      importedParts.map((part) => part.localPath),
+    );
     if (releasedParts.length > 0) await purgeDeletedContent(context, releasedParts, [recordId]);
 
     events.emit('recordsChanged', { recordIds: [recordId], source: 'local' });

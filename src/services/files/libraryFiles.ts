@@ -9,7 +9,8 @@ export const LIBRARY_DIRECTORIES = ['originals', 'drafts', 'thumbnails'] as cons
 type PartIdentity = Pick<PartContent, 'id' | 'mime'>;
 
 // Files are named by part id: native libraries mishandle other characters, and a name would outlive its record in the
-// file system's journal. Players choose their decoder by the extension.
+// file system's journal. Players choose their decoder by the extension. An update of `mime` can change a type's
+// extension, so a file that is already stored is found by its `localPath`.
 function getStoredFilename(part: PartIdentity): string {
   return `${part.id}.${mime.getExtension(part.mime) ?? 'bin'}`;
 }
@@ -20,6 +21,10 @@ export function getOriginalPath(part: PartIdentity): string {
 
 export function getDraftPath(part: PartIdentity): string {
   return `drafts/${getStoredFilename(part)}`;
+}
+
+export function isInDrafts(part: Pick<PartFile, 'localPath'>): boolean {
+  return part.localPath.startsWith('drafts/');
 }
 
 export function getThumbnailPath(partId: string): string {

@@ -24,10 +24,10 @@ export async function processItems(
 }
 
 /** Calls `transferPart` for each of `parts` in turn, and reports their transferred share. */
-export async function transferParts(
-  parts: PartContent[],
+export async function transferParts<Part extends PartContent>(
+  parts: Part[],
   onFraction: FractionListener,
-  transferPart: (part: PartContent, onProgress: (transferredBytes: number) => void) => Promise<void>,
+  transferPart: (part: Part, onProgress: (transferredBytes: number) => void) => Promise<void>,
 ): Promise<void> {
   const totalBytes = parts.reduce((sum, part) => sum + part.sizeBytes, 0) || 1;
   let completedBytes = 0;

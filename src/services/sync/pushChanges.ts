@@ -1,5 +1,6 @@
 import type { SyncVersion } from '@/api/syncSchemas';
 import { upsertIncomingVersion } from '@/db/repositories/incomingVersionRepository';
+import { selectPartsOfRecord } from '@/db/repositories/partRepository';
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
 import { markRestyledRecordsPending, upsertSyncedCategory } from '@/db/repositories/syncedCategoryRepository';
 import {
@@ -8,7 +9,6 @@ import {
   updateSyncState,
 } from '@/db/repositories/syncStateRepository';
 
-import { getOriginalPath } from '../files/libraryFiles';
 import { ServiceError } from '../ServiceError';
 import { getCopyId } from './mergeVersions';
 import { isolateFailure, processItems, transferParts } from './processItems';
@@ -22,13 +22,13 @@ const MAX_PUSH_COUNT = 6;
 
 async function uploadParts(
   { client, context, session }: SyncRun,
-  version: SyncVersion,
+  recordId: string,
   partIds: string[],
   onFraction: FractionListener,
 ): Promise<void> {
-  const parts = version.content?.parts.filter((part) => partIds.includes(part.id)) ?? [];
+  const parts = (await selectPartsOfRecord(context.database, recordId)).filter((part) => partIds.includes(part.id));
   await transferParts(parts, onFraction, async (part, onProgress) => {
-    const fileUri = context.libraryFiles.getUri(getOriginalPath(part));
+    const fileUri = context.libraryFiles.getUri(part.localPath);
     const sizeBytes = await context.adapters.files.getFileSize(fileUri);
     if (sizeBytes !== part.sizeBytes) {
       throw new ServiceError(sizeBytes === null ? 'originalMissing' : 'syncOriginalDamaged', {
@@ -53,7 +53,7 @@ function markAccepted({ context }: SyncRun, version: SyncVersion, changeSequence
 async function sendVersion(run: SyncRun, version: SyncVersion, onFraction: FractionListener): Promise<void> {
   const result = await run.client.pushRecord(run.session, version);
   if (result.status === 'accepted') return markAccepted(run, version, result.changeSequence);
-  if (result.status === 'missing_parts') return uploadParts(run, version, result.partIds, onFraction);
+  if (result.status === 'missing_parts') return uploadParts(run, version.id, result.partIds, onFraction);
   if (result.record.id !== version.id) throw new ServiceError('syncInvalidResponse');
   await upsertIncomingVersion(run.context.database, result.record);
   await mergeQueuedVersion(run, version.id, onFraction);

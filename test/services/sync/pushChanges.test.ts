@@ -141,3 +141,14 @@ test('an idle sync sends one request and scans no table that grows with the libr
   expect(listDirectory).not.toHaveBeenCalled();
   expect(first.network.requests).toEqual(['GET /sync/changes']);
 });
+
+test('saving an unchanged record does not displace an edit from another phone', async () => {
+  const { first, second } = await openSyncPair();
+  const { id } = await first.saveRecord({ title: 'Lease' });
+  await syncInOrder(first, second);
+  await editRecord(first.services, id, { title: 'Renewed lease' });
+  second.fakes.system.advanceTime(60_000);
+  await editRecord(second.services, id, {});
+  await syncInOrder(first, second);
+  expect(await listTitles(second)).toEqual(['Renewed lease']);
+});
