@@ -113,7 +113,10 @@ export async function importParts(
             : new ServiceError('copyFailed', { filename: getFilename(context, file) }, { cause });
         if (error.code !== 'tooManyParts' || errors.at(-1)?.code !== error.code) errors.push(error);
       }
-      if (file.isTemporary) await context.adapters.files.removeEntry(file.uri);
+      if (file.isTemporary) {
+        // The next launch removes what is left in the pickers' cache directories.
+        await context.adapters.files.removeEntry(file.uri).catch((error) => logError('Removing a picked file', error));
+      }
     }
     return errors;
   });

@@ -8,23 +8,21 @@ import type { PartFile } from './types';
 /**
  * Removes what a committed change made obsolete: the files of `releasedParts`, cached copies of them and of
  * `recordIds`, and old rows in the database and its log. The caller holds `libraryLock`.
- * A failure does not undo the change, so it is only logged; the next launch repeats the removal.
+ * A failed step neither undoes the change nor stops the other steps, so it is only logged. The next launch removes
+ * the remaining files and truncates the log.
  */
 export async function purgeDeletedContent(
   { adapters, database, libraryFiles, temporaryFiles }: ServiceContext,
   releasedParts: PartFile[],
   recordIds: string[] = [],
 ): Promise<void> {
-  try {
-    for (const part of releasedParts) {
-      await adapters.files.removeEntry(libraryFiles.getUri(part.localPath));
-      await adapters.files.removeEntry(libraryFiles.getUri(getThumbnailPath(part.id)));
-      await temporaryFiles.removeOwnedBy(part.id);
-    }
-    for (const recordId of recordIds) await temporaryFiles.removeOwnedBy(recordId);
-    const compaction = recordIds.length > 0 ? compactSmallDatabase(database) : Promise.resolve();
-    await compaction.finally(database.truncateLog);
-  } catch (error) {
-    logError('Purging deleted content', error);
+  const logFailure = (error: unknown) => logError('Purging deleted content', error);
+  for (const path of releasedParts.flatMap((part) => [part.localPath, getThumbnailPath(part.id)])) {
+    await adapters.files.removeEntry(libraryFiles.getUri(path)).catch(logFailure);
   }
+  for (const ownerId of [...releasedParts.map((part) => part.id), ...recordIds]) {
+    await temporaryFiles.removeOwnedBy(ownerId).catch(logFailure);
+  }
+  if (recordIds.length > 0) await compactSmallDatabase(database).catch(logFailure);
+  await database.truncateLog().catch(logFailure);
 }

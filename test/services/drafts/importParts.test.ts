@@ -4,6 +4,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 
+import { takeConsoleProblems } from '../../support/consoleProblems';
 import { createDraft } from '../../support/createDraft';
 import { hashBytes, hashFile, listFilesBelow, listStoredFiles } from '../../support/libraryFiles';
 import { openTestLibrary, type TestLibrary } from '../../support/openTestLibrary';
@@ -34,6 +35,14 @@ test('the picker’s temporary copy is removed', async () => {
   const library = await openTestLibrary();
   await createDraft(library, [createTextFile('Rent')]);
   expect(listFilesBelow(library.adapters.files.cacheUri)).toEqual([]);
+});
+
+test('a temporary copy that cannot be removed does not end the import', async () => {
+  const library = await openTestLibrary({ isStarted: false });
+  jest.spyOn(library.adapters.files, 'removeEntry').mockRejectedValueOnce(new Error('Busy'));
+  const { parts } = await createDraft(library, [createTextFile('Front'), createTextFile('Back')]);
+  expect(parts).toHaveLength(2);
+  expect(takeConsoleProblems()).toHaveLength(1);
 });
 
 test('the user’s own file is left where it is', async () => {

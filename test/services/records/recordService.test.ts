@@ -1,5 +1,10 @@
+import { statSync } from 'node:fs';
+
+import { SHARED_FILE_LIFETIME_MS } from '@/services/files/temporaryFiles';
 import { createNextVersion, writeRecord } from '@/services/records/recordStore';
 
+import { registerCleanup } from '../../support/cleanups';
+import { takeConsoleProblems } from '../../support/consoleProblems';
 import { hashBytes, listFilesBelow, listStoredFiles } from '../../support/libraryFiles';
 import { openTestLibrary } from '../../support/openTestLibrary';
 import { createJpeg, createTextFile } from '../../support/testFiles';
@@ -29,6 +34,19 @@ test('deleting a record keeps a file that its conflict copy shares', async () =>
   await records.deleteRecord(record.id);
 
   expect((await records.getRecord('copy'))?.parts).toMatchObject([{ isFileMissing: false }]);
+});
+
+test('a file that cannot be removed does not keep the rest of a deleted record', async () => {
+  const library = await openTestLibrary({ isStarted: false });
+  const { databasePath, files } = library.adapters;
+  const { id, parts } = await library.saveRecord({ title: 'Lease', files: [createTextFile('A'), createTextFile('B')] });
+  jest.spyOn(files, 'removeEntry').mockRejectedValueOnce(new Error('Busy'));
+
+  await library.services.records.deleteRecord(id);
+
+  expect(takeConsoleProblems()).toHaveLength(1);
+  expect(listStoredFiles(files)).toEqual([parts[0]?.localPath]);
+  expect(statSync(`${databasePath}-wal`).size).toBe(0);
 });
 
 test('updatedAt increases although the clock was set back', async () => {
@@ -72,6 +90,20 @@ describe('sharing an original', () => {
     expect(listCache()).toHaveLength(1);
     await library.relaunch();
     expect(listCache()).toEqual([]);
+  });
+
+  test('on Android removes the copy at the end of its lifetime', async () => {
+    const library = await openTestLibrary({ isStarted: false });
+    library.fakes.shareSheet.isReadDeferred = true;
+    const { parts } = await library.saveRecord({ title: 'Lease', files: [createTextFile('Rent')] });
+    jest.useFakeTimers();
+    registerCleanup(() => void jest.useRealTimers());
+    await library.services.records.shareOriginal(parts[0]!);
+
+    await jest.advanceTimersByTimeAsync(SHARED_FILE_LIFETIME_MS - 1);
+    expect(listFilesBelow(library.adapters.files.cacheUri)).toHaveLength(1);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(listFilesBelow(library.adapters.files.cacheUri)).toEqual([]);
   });
 
   test('on Android removes the copy with its record', async () => {
