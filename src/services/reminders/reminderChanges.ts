@@ -16,9 +16,11 @@ export function applyFormValues(id: string, values: ReminderFormValues, previous
   return previous.done ? applyCompletion(restarted, dueDate, true) : restarted;
 }
 
-/** Completes the occurrences up to `occurrenceDate`, or reopens those from it on. Applying it twice changes nothing. */
+/** Completes the occurrences up to `occurrenceDate`, or reopens those from it on. The others keep their state. */
 export function applyCompletion(reminder: Reminder, occurrenceDate: string, isDone: boolean): Reminder {
   if (reminder.repeat === 'none') return { ...reminder, done: isDone };
+  const isCompleted = reminder.completedThrough !== null && occurrenceDate <= reminder.completedThrough;
+  if (isCompleted === isDone) return reminder;
   const completedThrough = isDone ? occurrenceDate : getPreviousOccurrence(reminder, occurrenceDate);
   return { ...reminder, done: false, completedThrough };
 }

@@ -77,6 +77,28 @@ test('completing the same occurrence twice advances the series once', async () =
   expect(getCurrentDueDate(await library.readReminder(recordId))).toBe('2027-04-15');
 });
 
+test('completing an occurrence again does not reopen later ones', async () => {
+  const recordId = await library.saveReminders({ dueDate: '2027-03-15', repeat: 'monthly' });
+  const march = await completeReminder(recordId);
+  await completeReminder(recordId);
+  await library.services.reminders.setOccurrenceDone(march, true);
+  expect(getCurrentDueDate(await library.readReminder(recordId))).toBe('2027-05-15');
+});
+
+test('reopening an open occurrence does not complete earlier ones', async () => {
+  const recordId = await library.saveReminders({ dueDate: '2027-03-15', repeat: 'monthly' });
+  const [march, april] = [await completeReminder(recordId), await completeReminder(recordId)];
+  for (const occurrence of [march, april]) await library.services.reminders.setOccurrenceDone(occurrence, false);
+  expect(getCurrentDueDate(await library.readReminder(recordId))).toBe('2027-03-15');
+});
+
+test('a record takes 100 reminders and refuses the next', async () => {
+  const recordId = await library.saveReminders(...Array.from({ length: 100 }, () => ({ dueDate: '2027-04-01' })));
+  await expect(
+    library.services.reminders.saveReminder(recordId, createFormValues({ dueDate: '2027-05-01' })),
+  ).rejects.toMatchObject({ code: 'tooManyReminders' });
+});
+
 test('an occurrence of a series that has since moved is not completed', async () => {
   const recordId = await library.saveReminders({ dueDate: '2027-03-15', repeat: 'monthly' });
   const occurrence = await completeReminder(recordId);
