@@ -62,6 +62,8 @@ export function createSyncService(context: ServiceContext, { indexing }: { index
     try {
       await runner.interrupt(work);
     } finally {
+      // An overlapping change may have started a scheduler meanwhile.
+      scheduler?.stop();
       scheduler &&= startSyncScheduler(context, runner, getClient);
       context.events.emit('syncStatusChanged');
     }

@@ -93,3 +93,11 @@ test.each([
   });
   expect(seconds).toEqual(expectedSeconds);
 });
+
+test('overlapping account changes leave no scheduler running after the services close', async () => {
+  const { first } = await openStartedPair();
+  const { context, sync } = first.services;
+  await Promise.all([sync.signOut(), sync.signOut()]);
+  await first.close();
+  expect(context.events.all.get('recordsChanged')).toEqual([]);
+});
