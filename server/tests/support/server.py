@@ -91,10 +91,11 @@ def run_command(command: str, environment: dict[str, str]) -> subprocess.Complet
 
 
 @contextmanager
-def launch_server(mailbox: Mailbox) -> Iterator[ServerProcess]:
-    """Run one worker as a process of its own, configured by the current environment."""
+def launch_server(mailbox: Mailbox, worker_count: int = 1) -> Iterator[ServerProcess]:
+    """Run the `serve` command, configured by the current environment."""
     port = find_free_port()
-    command = [sys.executable, "-m", "sheaf_server", "serve", f"--port={port}", "--log-level=error"]
+    options = [f"--port={port}", f"--workers={worker_count}", "--log-level=error"]
+    command = [sys.executable, "-m", "sheaf_server", "serve", *options]
     process = subprocess.Popen(command, cwd=PROJECT_DIRECTORY, start_new_session=True)
     base_url = f"http://127.0.0.1:{port}"
     with Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False) as client:

@@ -2,7 +2,7 @@
 
 import json
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 
 import pytest
 from websockets.exceptions import ConnectionClosed
@@ -10,8 +10,8 @@ from websockets.sync.client import ClientConnection, connect
 
 from tests.support.database import Database
 from tests.support.device import Device, Json, build_version
-from tests.support.polling import TIMEOUT_SECONDS
-from tests.support.server import Server, launch_server
+from tests.support.polling import TIMEOUT_SECONDS, wait_until
+from tests.support.server import Server, launch_server, map_concurrently
 from tests.support.smtp import Mailbox
 
 
@@ -80,3 +80,30 @@ def test_invalid_first_message_closes_the_socket(events_url: str) -> None:
             socket.send(message)
             close_codes.append(receive_close_code(socket))
     assert close_codes == [4401, 1008, 1008, 1008, 1009]
+
+
+def test_four_workers_announce_every_push_and_stop_on_sigterm(
+    environment: None, mailbox: Mailbox, database: Database
+) -> None:
+    push_count = 40
+    listener_count_query = (
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND query LIKE 'LISTEN%'"
+    )
+    with launch_server(mailbox, worker_count=4) as server, ExitStack() as stack:
+        wait_until(lambda: database.execute(listener_count_query) == [4])
+        device = server.sign_in()
+        events_url = str(server.client.base_url.copy_with(scheme="ws", path="/sync/events"))
+        sockets = [stack.enter_context(subscribe(events_url, device)) for _ in range(8)]
+
+        map_concurrently(
+            lambda _: device.store_record(build_version(parts=[device.store_part()])),
+            range(push_count),
+        )
+
+        assert len(device.pull_records()) == push_count
+        for socket in sockets:
+            while receive_event(socket)["changeSequence"] < push_count:
+                pass
+        server.process.terminate()
+        assert server.process.wait(TIMEOUT_SECONDS) == 0
