@@ -77,7 +77,7 @@ function SheetContent({
     });
 
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={styles.fill}>
+    <View onAccessibilityEscape={onDismiss} style={styles.fill}>
       <Animated.View
         aria-hidden
         entering={fadeIn}

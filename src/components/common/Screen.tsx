@@ -24,7 +24,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const importance = useBackgroundAccessibility();
+  const backgroundProps = useBackgroundAccessibility();
   const padding = {
     paddingTop: edges.includes('top') ? insets.top : 0,
     paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
@@ -32,10 +32,8 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    // Without `collapsable`, each change of importance would reparent the native children and reload a PDF view.
     <View
-      collapsable={false}
-      importantForAccessibility={isAboveOverlays ? 'auto' : importance}
+      {...(!isAboveOverlays && backgroundProps)}
       style={[styles.fill, padding, { backgroundColor: colors[background] }]}
     >
       {children}

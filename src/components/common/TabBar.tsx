@@ -29,11 +29,11 @@ const MAX_LABEL_SCALE = 1.2;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useAppTheme();
-  const importance = useBackgroundAccessibility();
+  const backgroundProps = useBackgroundAccessibility();
   return (
     <View
       role="tablist"
-      importantForAccessibility={importance}
+      {...backgroundProps}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, backgroundColor: colors.cardBackground, borderColor: colors.outlineVariant },

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Platform, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { create } from 'zustand';
 
 import { useAnnouncement } from './useAnnouncement';
@@ -16,8 +16,16 @@ export function useOverlay(isVisible: boolean, title: string): void {
   }, [isVisible]);
 }
 
-/** Hides a view from TalkBack while an overlay is open. `aria-modal` does that only on iOS. */
-export function useBackgroundAccessibility(): ViewProps['importantForAccessibility'] {
-  const isCovered = useOverlayCountStore((count) => Platform.OS === 'android' && count > 0);
-  return isCovered ? 'no-hide-descendants' : 'auto';
+/**
+ * Returns the props that hide a view from screen readers while an overlay is open. `accessibilityViewIsModal` is not
+ * enough: it exists only on iOS and hides only siblings, and an overlay has none inside its `Portal`.
+ */
+export function useBackgroundAccessibility(): ViewProps {
+  const isCovered = useOverlayCountStore((count) => count > 0);
+  return {
+    accessibilityElementsHidden: isCovered,
+    importantForAccessibility: isCovered ? 'no-hide-descendants' : 'auto',
+    // Otherwise each change would reparent the native children, which reloads a PDF view.
+    collapsable: false,
+  };
 }

@@ -74,7 +74,7 @@ test('a memoized component announces nothing while locked, and does not repeat i
   expect(announceSpy.mock.calls).toEqual([['Waiting']]);
 });
 
-describe('a sheet on Android', () => {
+describe('a sheet', () => {
   function ScreenWithSheet() {
     const [isVisible, setIsVisible] = useState(true);
     return (
@@ -84,8 +84,6 @@ describe('a sheet on Android', () => {
       </Screen>
     );
   }
-
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
   test('hides the screen behind it from screen readers', async () => {
     await renderThemed(<ScreenWithSheet />);
@@ -106,7 +104,8 @@ describe('a sheet on Android', () => {
     expect(screen.getByText('Unlock')).toBeOnTheScreen();
   });
 
-  test('closes on the back button, which then does not navigate', async () => {
+  test('closes on the Android back button, which then does not navigate', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
     await renderThemed(<ScreenWithSheet />);
     await screen.findByText('Options');
