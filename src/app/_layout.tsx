@@ -15,6 +15,9 @@ import { ServicesProvider } from '@/components/startup/ServicesProvider';
 import { useOpenServices } from '@/hooks/startup/useOpenServices';
 import { fontAssets, ThemeProvider } from '@/theme';
 
+// On iOS 26 a rightward drag anywhere goes back by default, which competes with drawing a box and with page swipes.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 void SplashScreen.preventAutoHideAsync();
 
 /** Puts the tabs beneath a screen that a link opens, so that Back leads to Library. */
@@ -51,7 +54,7 @@ export default function RootLayout(): ReactElement | null {
               {/* Sheets, dialogs and toasts are inside the gate, so the lock covers them too. */}
               <LockGate>
                 <Portal.Host>
-                  <Stack screenOptions={{ headerShown: false, animation }} unstable_screenErrorBoundary={CrashScreen} />
+                  <Stack screenOptions={{ ...SCREEN_OPTIONS, animation }} unstable_screenErrorBoundary={CrashScreen} />
                 </Portal.Host>
                 <NotificationNavigator />
                 <ToastHost />

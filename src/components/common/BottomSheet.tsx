@@ -41,8 +41,8 @@ interface BottomSheetProps extends PropsWithChildren {
 /** Rendered in a `Portal` because the app lock could not cover a native `Modal`. */
 export function BottomSheet({ isVisible, ...props }: BottomSheetProps): ReactElement | null {
   useBackHandler(isVisible, props.onDismiss);
-  useOverlay(isVisible, props.title);
-  if (!isVisible) return null;
+  const isShown = useOverlay(isVisible, props.title);
+  if (!isShown) return null;
   return (
     <Portal>
       <SheetContent {...props} />

@@ -20,7 +20,7 @@ export function RadioIndicator({ isSelected }: { isSelected: boolean }): ReactEl
 }
 
 /** Draws a checkbox inside a larger control that owns the role and the press. */
-export function CheckboxIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+function CheckboxIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View

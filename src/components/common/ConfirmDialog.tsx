@@ -47,11 +47,11 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
-  useOverlay(isVisible, title);
+  const isShown = useOverlay(isVisible, title);
   const insets = useSafeAreaInsets();
   // Not a percentage: on iOS, Paper applies it to an inner view, where it would refer to the dialog's own height.
   const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - 2 * spacing.xl;
-  if (!isVisible) return null;
+  if (!isShown) return null;
   return (
     <Portal>
       <Dialog visible dismissable={!isBusy} onDismiss={onCancel} style={{ maxHeight }}>

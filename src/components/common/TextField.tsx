@@ -22,7 +22,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'>
   ref?: Ref<NativeTextInput>;
 }
 
-export function TextField({
+function TextField({
   label,
   error,
   hint,

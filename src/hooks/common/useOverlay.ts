@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 import { create } from 'zustand';
@@ -6,14 +7,19 @@ import { useAnnouncement } from './useAnnouncement';
 
 const useOverlayCountStore = create<number>(() => 0);
 
-/** Announces an open sheet or dialog, and counts it for `useBackgroundAccessibility`. */
-export function useOverlay(isVisible: boolean, title: string): void {
+/**
+ * Returns whether an open sheet or dialog is shown: it is not while a notification or link has opened another screen
+ * above its own. Announces a shown one, and counts it for `useBackgroundAccessibility`.
+ */
+export function useOverlay(isOpen: boolean, title: string): boolean {
+  const isVisible = useIsFocused() && isOpen;
   useAnnouncement(isVisible ? title : null);
   useEffect(() => {
     if (!isVisible) return;
     useOverlayCountStore.setState((count) => count + 1);
     return () => useOverlayCountStore.setState((count) => count - 1);
   }, [isVisible]);
+  return isVisible;
 }
 
 /**

@@ -82,6 +82,7 @@ export function useEditor(openedDraft: Draft): Editor {
     saveError: hasErrorCode(saving.error, 'freeLimitReached') ? null : saving.error,
     discardDialogProps: {
       ...guard.dialogProps,
+      ...(openedDraft.origin === 'assistant' && { message: t('assistant.proposal.discardMessage') }),
       // A running save cannot be discarded; it closes the editor itself.
       isVisible: guard.dialogProps.isVisible && !isSaving,
       // Discarding waits for a running import. Until it ends, Add would reopen this draft.

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTestLibrary } from '../../support/openTestLibrary';
 import { renderApp } from '../../support/renderApp';
@@ -19,6 +19,20 @@ test('a tap opens its record', async () => {
   await screen.findByText('Lease');
   act(() => notifier.tapNotification(id));
   expect(await screen.findByText(NOTE)).toBeOnTheScreen();
+});
+
+test('a tap hides an open sheet until its screen is shown again', async () => {
+  const { library, id, notifier } = await openLibraryWithRecord();
+  await renderApp({ library, initialUrl: '/categories' });
+  await pressByText('New category');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Travel');
+
+  act(() => notifier.tapNotification(id));
+  expect(await screen.findByText(NOTE)).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('Travel')).not.toBeOnTheScreen();
+
+  await pressByLabel('Back');
+  expect(await screen.findByDisplayValue('Travel')).toBeOnTheScreen();
 });
 
 test('a tap that launches the app opens its record above Library', async () => {

@@ -11,6 +11,8 @@ import { ThemeProvider } from '@/theme';
 
 import { createTestAdapters } from '../../support/createTestAdapters';
 
+jest.mock('expo-router', () => ({ ...jest.requireActual('expo-router'), useIsFocused: () => true }));
+
 async function renderThemed(element: ReactElement) {
   const adapters = await createTestAdapters();
   function Providers({ children }: PropsWithChildren) {
