@@ -124,3 +124,15 @@ test('sync', async ({ app, page, capture }) => {
   await app.evaluate(({ services }) => services.context.events.emit('syncStatusChanged'));
   await captureWithText('Couldn’t load the sync status', 'status-failed');
 });
+
+test('sync status loading', async ({ app, page, capture }) => {
+  await app.open({
+    url: '/sync',
+    syncServerUrl: SERVER_URL,
+    beforeRender: ({ services }) => {
+      services.sync.getStatus = () => new Promise(() => {});
+    },
+  });
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await capture('sync-loading');
+});

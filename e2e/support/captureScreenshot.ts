@@ -18,6 +18,8 @@ const SYSTEM_BAR_STYLE = `
 
 /** Waits for fonts, images and a still frame. A screen that keeps moving, such as a spinner, is captured as it is. */
 export async function captureScreenshot(page: Page, path: string): Promise<void> {
+  // A phone has no hover state, so the pointer moves to the status bar.
+  await page.mouse.move(0, 0);
   await page.waitForFunction(
     () =>
       Array.from(document.images).every((image) => image.complete) && !document.querySelector('canvas[aria-busy=true]'),
