@@ -54,7 +54,10 @@ async function copyIntoDrafts(
     if (copiedBytes < sizeBytes) throw new ServiceError('copyFailed', { filename });
     if (copiedBytes > sizeBytes) await assertFileFits(files, { filename, sizeBytes: copiedBytes });
 
-    const partMime = (await readSignatureMime(files, targetUri)) ?? getDeclaredMime(file.mime, file.filename);
+    const declaredMime = getDeclaredMime(file.mime, file.filename);
+    // Text can begin with any signature.
+    const signatureMime = getPartKind(declaredMime) === 'text' ? undefined : await readSignatureMime(files, targetUri);
+    const partMime = signatureMime ?? declaredMime;
     const sha256 = await files.computeSha256(targetUri);
     const localPath = getDraftPath({ id, mime: partMime });
     await files.moveFile(targetUri, context.libraryFiles.getUri(localPath));

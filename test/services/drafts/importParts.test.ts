@@ -147,3 +147,10 @@ test('discarding a draft removes its files and thumbnails', async () => {
   await library.services.drafts.discardDraft(id);
   expect(listStoredFiles(library.adapters.files)).toEqual([]);
 });
+
+test('typed text that begins like a PDF stays text', async () => {
+  const library = await openTestLibrary();
+  const { id } = await createDraft(library);
+  await library.services.drafts.addText(id, '%PDF-1.7 is the version that the bank accepts');
+  expect((await library.services.drafts.getDraft(id))?.parts).toMatchObject([{ kind: 'text' }]);
+});
