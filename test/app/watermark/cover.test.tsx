@@ -18,7 +18,7 @@ const BACK = ['Return this card to the registry', 'I<VDRVD48271936<<<<<<<<<<<<<<
 
 async function enterCover(): Promise<void> {
   await pressByLabel('Cover');
-  await screen.findByText('Cover details');
+  await screen.findByText(/^Drag to draw a box/);
   await layOutPageFrame();
   await screen.findByTestId('cover-page');
 }
