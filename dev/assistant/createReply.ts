@@ -1,7 +1,7 @@
 /** Keyword rules that stand in for a model, so that both flows can be tried with any English document. */
 import dayjs from 'dayjs';
 
-import { DATE_PATTERN, getDateKeys } from '@/services/watermark/datePatterns';
+import { DATE_PATTERN, getDateKeys } from '@/utils/datePatterns';
 
 import type { SentInput } from '../../test/fakes/startFakeAiEndpoint';
 

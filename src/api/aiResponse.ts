@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ServiceError } from '@/services/ServiceError';
 
-import { parseJson } from './syncErrors';
+import { parseJson } from '@/utils/parseJson';
 
 const MAX_PROVIDER_MESSAGE_LENGTH = 2000;
 

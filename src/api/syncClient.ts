@@ -5,7 +5,8 @@ import type { PartContent } from '@/services/records/types';
 import { ServiceError } from '@/services/ServiceError';
 
 import type { operations, paths } from './schema';
-import { createResponseError, parseJson, parseResponse } from './syncErrors';
+import { createResponseError, parseResponse } from './syncErrors';
+import { parseJson } from '@/utils/parseJson';
 import {
   changeEventSchema,
   changePageSchema,

@@ -17,15 +17,6 @@ const ERROR_CODES = new Map<string, ServiceErrorCode>(
   } satisfies Partial<Record<components['schemas']['ErrorCode'], ServiceErrorCode>>),
 );
 
-/** Returns undefined for text that is not JSON, such as a proxy's error page. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /** Translates a response with an error status. `values` fill in the message. */
 export function createResponseError(status: number, body: unknown, values: ServiceError['values'] = {}): ServiceError {
   if (status === 401) return new ServiceError('syncUnauthorized');

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Card, EmptyState, Footnote, Icon, Text } from '@/components/common';
-import { useIsCompact } from '@/hooks/paywall/useIsCompact';
+import { useIsCompact } from '@/hooks/common/useIsCompact';
 import { t } from '@/i18n';
 import { SETUP_STEPS, type SetupStep } from '@/services/assistant/aiSettings';
 import type { Draft } from '@/services/drafts/types';
@@ -52,7 +52,7 @@ interface BlockedAssistantProps {
 
 export function BlockedAssistant({ remainingSteps, unsavedDrafts }: BlockedAssistantProps): ReactElement {
   // Where space is short, the illustration would push the steps out of view.
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact('illustrated');
   const title = t('assistant.blocked.title');
   const message = t('assistant.blocked.message');
   const steps = (

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Footer, IconButton, Screen, StackHeader, Text } from '@/components/common';
-import { useIsCompact } from '@/hooks/paywall/useIsCompact';
+import { useIsCompact } from '@/hooks/common/useIsCompact';
 import { t } from '@/i18n';
 import { spacing, useAppTheme } from '@/theme';
 import { goBack } from '@/utils/goBack';
@@ -20,7 +20,7 @@ interface PaywallLayoutProps extends PropsWithChildren {
 export function PaywallLayout({ title, subtitle, footer, children }: PaywallLayoutProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact('illustrated');
 
   if (isCompact) {
     return (

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Footnote, Icon, Notice, Text } from '@/components/common';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import type { Checkout, PaywallReason } from '@/hooks/paywall/useCheckout';
-import { useIsCompact } from '@/hooks/paywall/useIsCompact';
+import { useIsCompact } from '@/hooks/common/useIsCompact';
 import { usePlans } from '@/hooks/paywall/usePlans';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -55,7 +55,7 @@ export function PaywallOffer({ activeCount, reason, checkout }: PaywallOfferProp
   const { submit, isBuying, isRestoring, message, error } = checkout;
   const choice = usePlans();
   const plan = choice.selectedPlan;
-  const areTermsPinned = !useIsCompact();
+  const areTermsPinned = !useIsCompact('illustrated');
   useAnnouncement(message);
 
   const terms = (

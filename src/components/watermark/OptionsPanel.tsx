@@ -20,7 +20,7 @@ import { useBackHandler } from '@/hooks/common/useBackHandler';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useHaptics } from '@/hooks/common/useHaptics';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
-import { useIsCompact } from '@/hooks/watermark/useIsCompact';
+import { useIsCompact } from '@/hooks/common/useIsCompact';
 import type { PageSelectionState } from '@/hooks/watermark/usePageSelection';
 import type { WatermarkEditorState } from '@/hooks/watermark/useWatermarkEditor';
 import { t } from '@/i18n';

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button, ChipRow, FilterChip, FormTextField, Notice } from '@/components/common';
 import { MAX_PURPOSE_LENGTH } from '@/forms/watermarkForm';
-import { useIsCompact } from '@/hooks/watermark/useIsCompact';
+import { useIsCompact } from '@/hooks/common/useIsCompact';
 import { usePurposeSuggestions } from '@/hooks/watermark/usePurposeSuggestions';
 import type { WatermarkEditorState } from '@/hooks/watermark/useWatermarkEditor';
 import { t } from '@/i18n';

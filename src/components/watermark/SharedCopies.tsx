@@ -16,7 +16,7 @@ import {
   SectionHeader,
 } from '@/components/common';
 import { useFormatters } from '@/hooks/common/useFormatters';
-import { useIsCompact } from '@/hooks/watermark/useIsCompact';
+import { useIsCompact } from '@/hooks/common/useIsCompact';
 import { useSharedCopies, useSharedCopyRemoval } from '@/hooks/watermark/useSharedCopies';
 import { t } from '@/i18n';
 import { resolveFormat } from '@/services/watermark/exportSource';

@@ -7,7 +7,7 @@ import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-co
 
 import { ConfirmDialog, Footnote, Screen, StackHeader, Text } from '@/components/common';
 import { useEditorNotices } from '@/hooks/watermark/useEditorNotices';
-import { useIsCompact } from '@/hooks/watermark/useIsCompact';
+import { useIsCompact } from '@/hooks/common/useIsCompact';
 import { PagePreviewsContext, useCreatePagePreviews } from '@/hooks/watermark/usePagePreviews';
 import { useSensitiveDetails } from '@/hooks/watermark/useSensitiveDetails';
 import { useWatermarkEditor, type EditorInput } from '@/hooks/watermark/useWatermarkEditor';

@@ -4,7 +4,7 @@ import { readRecord } from '../records/recordStore';
 import type { RecordContent, StoredPart } from '../records/types';
 import { createExcerpt } from '../search/createExcerpt';
 import type { Excerpt, TextRange } from '../search/types';
-import { DATE_PATTERN } from '../watermark/datePatterns';
+import { DATE_PATTERN } from '@/utils/datePatterns';
 import { SEND_LIMITS } from './limits';
 import { HIT_EXCERPT_LENGTH, rankRecords, type TermHit } from './rankRecords';
 import type { AssistantContext, StoredQuote } from './types';

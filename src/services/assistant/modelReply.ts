@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createQuotedError } from '@/api/aiResponse';
-import { parseJson } from '@/api/syncErrors';
+import { parseJson } from '@/utils/parseJson';
 import { removeUnstorableCharacters } from '@/utils/text';
 
 import { ServiceError } from '../ServiceError';

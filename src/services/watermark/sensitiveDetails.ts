@@ -1,7 +1,7 @@
 import type { Rectangle } from '@/utils/geometry';
 
 import type { PageText, WordBox } from '../records/types';
-import { DATE_PATTERN, getDateKeys } from './datePatterns';
+import { DATE_PATTERN, getDateKeys } from '@/utils/datePatterns';
 
 const MIN_DIGIT_COUNT = 6;
 const MIN_MACHINE_LINE_LENGTH = 24;

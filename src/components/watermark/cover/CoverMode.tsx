@@ -8,7 +8,7 @@ import { Button, ConfirmDialog, Footnote, IconButton, Screen, StackHeader } from
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useBackHandler } from '@/hooks/common/useBackHandler';
 import { useCoverEditing } from '@/hooks/watermark/useCoverEditing';
-import { useIsCompact } from '@/hooks/watermark/useIsCompact';
+import { useIsCompact } from '@/hooks/common/useIsCompact';
 import type { SensitiveDetails } from '@/hooks/watermark/useSensitiveDetails';
 import type { WatermarkEditorState } from '@/hooks/watermark/useWatermarkEditor';
 import { t } from '@/i18n';
