@@ -63,6 +63,11 @@ test('a receipt is found by a printed word and sent for a warranty claim', async
   await pressButton(page, 'Share original');
   await pressButton(page, 'Share laptop-receipt.jpg');
   await expectSharedFilenames(app, ['laptop-receipt.jpg']);
+
+  await pressButton(page, /Open record$/);
+  await expect(page.getByRole('button', { name: 'Add reminder' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('searchbox')).toHaveValue('warranty');
 });
 
 test('a passport’s expiry is listed, and its alert opens the record', async ({ app, page }) => {

@@ -16,9 +16,7 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => server.stop());
 
-async function turnOnSync(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('switch', { name: 'Cloud sync' }).click();
+async function signIn(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(EMAIL);
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByRole('textbox', { name: '6-digit code' }).fill(await server.readCode(EMAIL));
@@ -42,14 +40,18 @@ function readLibrary(app: PreviewApp) {
 
 test('a new phone gets everything back after signing in', async ({ app, browser, page }) => {
   await app.open({ samples: ['lease', 'passport'], syncServerUrl: server.url });
-  await turnOnSync(page);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: 'Cloud sync' }).click();
+  await signIn(page);
 
   const newContext = await browser.newContext();
   const newPage = await newContext.newPage();
   const newApp = new PreviewApp(newPage);
   await newApp.open({ syncServerUrl: server.url });
   await expect(newPage.getByText('No records yet')).toBeVisible();
-  await turnOnSync(newPage);
+  await newPage.getByRole('button', { name: /^New phone/ }).click();
+  await signIn(newPage);
+  await expect(newPage.getByText('Apartment lease')).toBeVisible();
 
   const library = await readLibrary(newApp);
   expect(library).toHaveLength(2);

@@ -55,6 +55,7 @@ test('assistant setup', async ({ app, page, capture }) => {
   await fillField('Model name', 'example-chat-small');
   await fillField('Key', 'sk-example-0123456789');
   await pressButton('Test');
+  await expect(page.getByRole('checkbox')).toBeInViewport({ ratio: 0.9 });
   await captureWith('Nothing was sent', 'settings-test-without-consent');
   await pressButton('Back');
   await captureWith('Off until you say so', 'blocked-consent');

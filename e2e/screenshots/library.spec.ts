@@ -54,7 +54,7 @@ test('library with records', async ({ app, page, capture }) => {
 });
 
 test('empty library', async ({ app, page, capture }) => {
-  await app.open();
+  await app.open({ syncServerUrl: 'http://127.0.0.1:8000' });
   await expect(page.getByText('No records yet')).toBeVisible();
   await capture('library-empty');
 

@@ -28,4 +28,4 @@ export default function AiSettingsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg } });
+const styles = StyleSheet.create({ content: { padding: spacing.lg, paddingTop: spacing.sm } });

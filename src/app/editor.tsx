@@ -38,4 +38,4 @@ export default function EditorScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg } });
+const styles = StyleSheet.create({ content: { padding: spacing.lg, paddingTop: spacing.sm } });

@@ -31,4 +31,4 @@ export default function PaywallScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ error: { padding: spacing.lg } });
+const styles = StyleSheet.create({ error: { padding: spacing.lg, paddingTop: spacing.sm } });

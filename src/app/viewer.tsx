@@ -49,4 +49,4 @@ export default function ViewerScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ error: { padding: spacing.lg } });
+const styles = StyleSheet.create({ error: { padding: spacing.lg, paddingTop: spacing.sm } });

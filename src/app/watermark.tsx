@@ -18,6 +18,7 @@ import { describeUnavailableParts } from '@/hooks/watermark/useEditorNotices';
 import { useExportSetup } from '@/hooks/watermark/useExportSetup';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { hasErrorCode } from '@/services/ServiceError';
 import { radii, sizes, spacing } from '@/theme';
 
 const PREVIEW_SKELETON_HEIGHT = 240;
@@ -54,6 +55,7 @@ export default function WatermarkScreen(): ReactElement {
             <Notice tone="warning" {...describeUnavailableParts(setup.source)} />
           )}
           <Button
+            size="large"
             label={t('watermark.empty.action')}
             onPress={() => router.replace({ pathname: '/editor', params: { recordId } })}
             style={styles.action}
@@ -62,7 +64,11 @@ export default function WatermarkScreen(): ReactElement {
       )}
       {!setup && error && (
         <View style={styles.content}>
-          <ErrorState title={t('watermark.loadFailed')} message={getErrorMessage(error)} onRetry={retry} />
+          <ErrorState
+            title={t('watermark.loadFailed')}
+            message={getErrorMessage(error)}
+            onRetry={hasErrorCode(error, 'recordNotFound') ? undefined : retry}
+          />
         </View>
       )}
       {!setup && !error && (
@@ -77,6 +83,6 @@ export default function WatermarkScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
+  content: { padding: spacing.lg, paddingTop: spacing.sm },
   action: { alignSelf: 'center' },
 });

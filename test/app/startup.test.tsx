@@ -32,7 +32,7 @@ test('Try again opens the library once the fault is gone', async () => {
   jest.spyOn(library.adapters, 'openSqlite').mockRejectedValueOnce(new Error('SQLITE_FULL'));
   await renderApp({ library, waitsForServices: false });
 
-  fireEvent.press(await screen.findByText('Try again'));
+  fireEvent.press(await screen.findByText('Retry'));
 
   expect(await screen.findByText('Lease')).toBeOnTheScreen();
   expect(takeConsoleProblems()).toHaveLength(1);

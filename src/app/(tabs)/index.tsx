@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
-import Plus from 'lucide-react-native/icons/plus';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, FloatingButton, Footnote, RootHeader, Screen } from '@/components/common';
+import { FloatingButton, RootHeader, Screen } from '@/components/common';
+import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { KeptDraftNotice } from '@/components/library/KeptDraftNotice';
 import { LibraryFilters } from '@/components/library/LibraryFilters';
 import { RecordList } from '@/components/library/RecordList';
@@ -29,10 +26,7 @@ export default function LibraryScreen(): ReactElement {
       {!isPending && !isEmpty && <LibraryFilters categories={categories} filter={filter} onChange={setFilter} />}
       <KeptDraftNotice />
       {isEmpty ? (
-        <EmptyState icon={Lock} title={t('library.empty.title')} message={t('library.empty.message')}>
-          <Button size="large" icon={Plus} label={t('library.addRecord')} onPress={openEditor} style={styles.add} />
-          <Footnote icon={Smartphone} text={t('library.empty.footnote')} />
-        </EmptyState>
+        <EmptyLibrary onAddRecord={openEditor} />
       ) : (
         // The key gives each filter its own scroll position and page count.
         <RecordList key={JSON.stringify(filter)} filter={filter} />
@@ -43,5 +37,3 @@ export default function LibraryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ add: { alignSelf: 'center' } });

@@ -3,7 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup, StackHeader } from '@/components/common';
+import { EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup, StackHeader } from '@/components/common';
 import { RecordView } from '@/components/record/RecordView';
 import { useRecord } from '@/hooks/record/useRecord';
 import { useRecordActions } from '@/hooks/record/useRecordActions';
@@ -21,14 +21,12 @@ export default function RecordScreen(): ReactElement {
     <Screen>
       <StackHeader />
       {record === null && !actions.isBeingDeleted && (
-        <EmptyState icon={FileX} title={t('record.notFound.title')} message={t('record.notFound.message')}>
-          <Button
-            size="large"
-            label={t('record.notFound.action')}
-            onPress={() => router.dismissTo('/')}
-            style={styles.action}
-          />
-        </EmptyState>
+        <EmptyState
+          icon={FileX}
+          title={t('record.notFound.title')}
+          message={t('record.notFound.message')}
+          action={{ label: t('common.goToLibrary'), onPress: () => router.dismissTo('/') }}
+        />
       )}
       {record === undefined && (
         <View style={styles.content}>
@@ -47,4 +45,4 @@ export default function RecordScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg }, action: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ content: { padding: spacing.lg, paddingTop: spacing.sm } });

@@ -4,13 +4,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 
 import {
-  Button,
   EmptyState,
   ErrorState,
   Footnote,
   FormScrollView,
   Screen,
-  SkeletonList,
+  Skeleton,
+  SkeletonGroup,
   StackHeader,
 } from '@/components/common';
 import { SyncAccountSection } from '@/components/sync/SyncAccountSection';
@@ -20,8 +20,9 @@ import { useServices } from '@/hooks/common/useServices';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { radii } from '@/theme';
 
-const SKELETON_CARD_HEIGHT = 240;
+const SKELETON_HEIGHTS = { status: 280, account: 188 };
 
 function SyncContent(): ReactElement {
   const { isAvailable } = useServices().sync;
@@ -34,16 +35,24 @@ function SyncContent(): ReactElement {
       </FormScrollView>
     );
   }
-  if (!status) return <SkeletonList rowHeight={SKELETON_CARD_HEIGHT} rowCount={2} />;
+  if (!status) {
+    return (
+      <FormScrollView>
+        <SkeletonGroup>
+          <Skeleton height={SKELETON_HEIGHTS.status} radius={radii.card} />
+          <Skeleton height={SKELETON_HEIGHTS.account} radius={radii.card} />
+        </SkeletonGroup>
+      </FormScrollView>
+    );
+  }
   if (status.phase === 'off') {
     return (
       <EmptyState
         icon={Cloud}
         title={t('sync.offState.title')}
         message={t(isAvailable ? 'sync.offState.message' : 'errors.syncUnavailable')}
-      >
-        {isAvailable && <Button size="large" label={t('sync.turnOn')} onPress={() => router.push('/sync/sign-in')} />}
-      </EmptyState>
+        action={isAvailable ? { label: t('sync.turnOn'), onPress: () => router.push('/sync/sign-in') } : undefined}
+      />
     );
   }
   return (

@@ -1,7 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button, ConfirmDialog, Footer, FormScrollView, FormTextField, SelectField } from '@/components/common';
 import type { AiSettingsFormValues } from '@/forms/aiSettingsForm';
@@ -24,10 +25,16 @@ export function AiSettingsEditor({ savedValues }: { savedValues: AiSettingsFormV
   const form = useAiSettingsForm(savedValues);
   const { control, provider, endpoint } = form;
   const [isKeyVisible, setIsKeyVisible] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The test's error shrinks the form, which would hide the checkbox that it asks for.
+  function revealConsent(): void {
+    if (form.testError && !form.hasConsent) scrollRef.current?.scrollToEnd();
+  }
 
   return (
     <>
-      <FormScrollView hasFooter>
+      <FormScrollView hasFooter ref={scrollRef} onLayout={revealConsent}>
         <SelectField
           label={t('assistant.form.provider')}
           value={provider}

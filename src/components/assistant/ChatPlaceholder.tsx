@@ -29,7 +29,7 @@ export function ChatPlaceholder({ error, onRetry }: { error: Error | null; onRet
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, padding: spacing.lg },
+  content: { flex: 1, padding: spacing.lg, paddingTop: spacing.sm },
   bottom: { justifyContent: 'flex-end' },
   trailing: { alignItems: 'flex-end' },
 });

@@ -4,10 +4,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '@/theme';
 
+import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
 
 const SHORT_WINDOW_HEIGHT = 700;
+const MIN_ACTION_WIDTH = 160;
 const MAX_TEXT_WIDTH = 340;
 const ILLUSTRATION_SIZES = { regular: 208, short: 120 };
 
@@ -16,10 +18,11 @@ interface EmptyStateProps extends PropsWithChildren {
   title: string;
   message: string;
   hasHighlight?: boolean;
+  action?: { label: string; icon?: LucideIcon; onPress(): void };
 }
 
-/** Fills the free space, and scrolls when it does not fit. `children` follow the message at full width. */
-export function EmptyState({ icon, title, message, hasHighlight, children }: EmptyStateProps): ReactElement {
+/** Fills the free space, and scrolls when it does not fit. `children` come last, at full width. */
+export function EmptyState({ icon, title, message, hasHighlight, action, children }: EmptyStateProps): ReactElement {
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <ScrollView
@@ -42,6 +45,7 @@ export function EmptyState({ icon, title, message, hasHighlight, children }: Emp
           {message}
         </Text>
       </View>
+      {action && <Button size="large" {...action} style={styles.action} />}
       {children}
     </ScrollView>
   );
@@ -50,6 +54,7 @@ export function EmptyState({ icon, title, message, hasHighlight, children }: Emp
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
   shortContent: { gap: spacing.lg },
+  action: { alignSelf: 'center', minWidth: MIN_ACTION_WIDTH },
   illustration: { alignItems: 'center' },
   texts: { alignSelf: 'center', maxWidth: MAX_TEXT_WIDTH, gap: spacing.sm },
 });

@@ -13,6 +13,8 @@ import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
+const MAX_MESSAGE_WIDTH = 280;
+
 interface ErrorStateProps {
   title: string;
   message?: string;
@@ -32,7 +34,7 @@ export function ErrorState({ title, message, icon = CircleAlert, onRetry }: Erro
           {title}
         </Text>
         {message !== undefined && (
-          <Text color="onSurfaceVariant" isCentered>
+          <Text color="onSurfaceVariant" isCentered style={styles.message}>
             {message}
           </Text>
         )}
@@ -44,5 +46,6 @@ export function ErrorState({ title, message, icon = CircleAlert, onRetry }: Erro
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
+  message: { alignSelf: 'center', maxWidth: MAX_MESSAGE_WIDTH },
   texts: { gap: spacing.xxs, marginBottom: spacing.xs },
 });

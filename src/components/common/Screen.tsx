@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,17 +41,23 @@ export function Screen({
   );
 }
 
+interface FormScrollViewProps extends Pick<
+  ComponentProps<typeof KeyboardAwareScrollView>,
+  'children' | 'onLayout' | 'ref'
+> {
+  hasFooter?: boolean;
+}
+
 /** Scrolls the focused field clear of the keyboard, and of the `Footer` when `hasFooter`. */
-export function FormScrollView({ hasFooter, children }: PropsWithChildren<{ hasFooter?: boolean }>): ReactElement {
+export function FormScrollView({ hasFooter, ...props }: FormScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={spacing.xxl + (hasFooter ? FOOTER_HEIGHT : 0)}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={styles.form}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+      {...props}
+    />
   );
 }
 

@@ -34,7 +34,7 @@ export function RefusedFilesNotice({ errors, onDismiss }: { errors: Error[]; onD
       tone="error"
       title={t('editor.refused', { count: errors.length })}
       message={lines.join('\n')}
-      actions={[{ label: t('editor.dismiss'), onPress: onDismiss }]}
+      actions={[{ label: t('common.dismiss'), onPress: onDismiss }]}
     />
   );
 }

@@ -62,10 +62,12 @@ function PartStatus({ part, onRetry }: Pick<GalleryPartProps, 'part' | 'onRetry'
     );
   }
   if (part.indexState === 'pending' || part.indexState === 'processing') return <IndexBadge status="pending" />;
-  if (part.indexState === 'done' && part.hasText) return <IndexBadge status="done" />;
+  // "Done" would contradict the Missing badge above it.
+  const isIndexed = part.indexState === 'done' && !part.isFileMissing;
+  if (isIndexed && part.hasText) return <IndexBadge status="done" />;
   return (
     <Text variant="labelMedium" color="onSurfaceVariant">
-      {part.indexState === 'done' ? t('record.noText') : t(`common.partKinds.${part.kind}`)}
+      {isIndexed ? t('record.noText') : t(`common.partKinds.${part.kind}`)}
     </Text>
   );
 }

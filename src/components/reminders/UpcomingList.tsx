@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState } from '@/components/common';
+import { EmptyState } from '@/components/common';
 import { useOccurrences } from '@/hooks/reminders/useOccurrences';
 import { t } from '@/i18n';
 
@@ -13,15 +12,11 @@ export function UpcomingList(): ReactElement {
   const upcoming = useOccurrences();
   if (upcoming.occurrences?.length !== 0 || upcoming.error) return <OccurrenceList {...upcoming} />;
   return (
-    <EmptyState icon={Bell} title={t('reminders.empty.title')} message={t('reminders.empty.message')}>
-      <Button
-        size="large"
-        label={t('reminders.empty.action')}
-        onPress={() => router.navigate('/')}
-        style={styles.action}
-      />
-    </EmptyState>
+    <EmptyState
+      icon={Bell}
+      title={t('reminders.empty.title')}
+      message={t('reminders.empty.message')}
+      action={{ label: t('reminders.empty.action'), onPress: () => router.navigate('/') }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ action: { alignSelf: 'center' } });

@@ -9,10 +9,14 @@ import { t } from '@/i18n';
 export function CrashScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactElement {
   return (
     <Screen>
-      <EmptyState icon={TriangleAlert} title={t('startup.crash.title')} message={t('startup.crash.message')}>
-        <Button label={t('startup.crash.retry')} size="large" onPress={() => void retry()} />
+      <EmptyState
+        icon={TriangleAlert}
+        title={t('startup.crash.title')}
+        message={t('startup.crash.message')}
+        action={{ label: t('common.retry'), onPress: () => void retry() }}
+      >
         {router.canGoBack() && (
-          <Button label={t('startup.crash.leave')} variant="text" onPress={() => router.dismissTo('/')} />
+          <Button label={t('common.goToLibrary')} variant="text" onPress={() => router.dismissTo('/')} />
         )}
       </EmptyState>
     </Screen>

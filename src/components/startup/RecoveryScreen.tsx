@@ -12,7 +12,7 @@ export function RecoveryScreen({ error, onRetry }: { error: unknown; onRetry(): 
     <Screen>
       <EmptyState icon={DatabaseZap} title={t('startup.recovery.title')} message={message}>
         <Notice tone="warning" title={t('startup.recovery.warning')} message={t('startup.recovery.warningDetail')} />
-        <Button label={t('startup.recovery.retry')} size="large" onPress={onRetry} />
+        <Button label={t('common.retry')} size="large" onPress={onRetry} />
       </EmptyState>
     </Screen>
   );

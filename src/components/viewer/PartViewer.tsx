@@ -29,6 +29,11 @@ export function PartViewer({ record, part, initialPage, query, onSelectPart }: P
   const canWatermark = !part.isFileMissing && part.pageCount !== null;
   const openShareSheet = () => setIsShareSheetOpen(true);
 
+  // A search hit opens the viewer directly, so the record's screen is not always beneath it.
+  function openRecord(): void {
+    router.dismissTo(`/record/${record.id}`);
+  }
+
   function openWatermarkEditor(): void {
     router.navigate({ pathname: '/watermark', params: { recordId: record.id, partId: part.id, page: position.page } });
   }
@@ -40,7 +45,14 @@ export function PartViewer({ record, part, initialPage, query, onSelectPart }: P
 
   return (
     <>
-      <StackHeader title={record.title} subtitle={part.filename}>
+      <StackHeader
+        title={record.title}
+        subtitle={part.filename}
+        titleAction={{
+          label: t('viewer.openRecord', { title: record.title, filename: part.filename }),
+          onPress: openRecord,
+        }}
+      >
         <View style={styles.actions}>
           {canWatermark && (
             <IconButton icon={Stamp} label={t('record.watermarkedCopy')} onPress={openWatermarkEditor} />

@@ -15,7 +15,7 @@ export function EditorNotices({ notices, dismiss }: EditorNoticeList): ReactElem
           key={notice.title}
           tone="warning"
           {...notice}
-          actions={[{ label: t('watermark.dismiss'), onPress: () => dismiss(notice) }]}
+          actions={[{ label: t('common.dismiss'), onPress: () => dismiss(notice) }]}
         />
       ))}
     </ScrollView>

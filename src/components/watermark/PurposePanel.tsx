@@ -49,7 +49,7 @@ export function PurposePanel({ editor, isKeyboardVisible, onExportStart }: Purpo
           tone="error"
           title={t('watermark.exportFailed')}
           message={getErrorMessage(exportState.error)}
-          actions={[{ label: t('watermark.dismiss'), onPress: exportState.dismissError }]}
+          actions={[{ label: t('common.dismiss'), onPress: exportState.dismissError }]}
         />
       )}
       <View style={styles.field}>

@@ -38,7 +38,6 @@ export const editor = {
   refused_one: 'A file wasn’t added',
   refused_other: 'Some files weren’t added',
   moreRefused: 'And {{count}} more.',
-  dismiss: 'Dismiss',
   progress: {
     adding: 'Adding {{filename}}',
     saving: 'Saving {{filename}}',

@@ -14,6 +14,7 @@ export const library = {
     title: 'No records yet',
     message: 'Add an ID, a contract or a receipt.\nLater, find it by the words on the page.',
     footnote: 'Saved on this phone. No account needed.',
+    restore: 'New phone? Get your synced records',
   },
   emptyFilter: {
     all: { title: 'Everything is archived', message: 'Your records are under Archived, and search still finds them.' },

@@ -11,7 +11,6 @@ export const record = {
   notFound: {
     title: 'Record not found',
     message: 'It has been deleted, here or on another phone.',
-    action: 'Go to Library',
   },
   conflict: {
     title: 'Conflict copy',

@@ -4,13 +4,10 @@ export const startup = {
     message: 'Nothing has been deleted. Make sure your phone has free space, then try again.',
     warning: 'Keep Sheaf installed',
     warningDetail: 'Removing the app or clearing its data deletes the documents on this phone.',
-    retry: 'Try again',
   },
   crash: {
     title: 'Something went wrong',
     message: 'This screen couldn’t be shown. Your records and drafts are safe.',
-    retry: 'Try again',
-    leave: 'Go to Library',
   },
   notFound: {
     title: 'Nothing here',

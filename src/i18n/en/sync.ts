@@ -61,7 +61,8 @@ export const sync = {
     label: 'Sign in',
     title: 'Turn on cloud sync',
     emailTitle: 'Enter your email',
-    emailMessage: 'Keep your records when you change phones. We’ll send you a code, so there’s no password.',
+    emailMessage:
+      'Use the same address on every phone to have your records there. We’ll send you a code, so there’s no password.',
     emailLabel: 'Email',
     noticeTitle: 'The server can read what you sync',
     noticeMessage: 'That includes your files, titles, notes and reminders. You can delete it all at any time.',

@@ -2,6 +2,7 @@ export const viewer = {
   pagePosition: 'Page {{page}} of {{count}}',
   partPosition: 'Part {{position}} of {{count}}',
   pageLabel: 'Page {{page}}',
+  openRecord: '{{title}}, {{filename}}. Open record',
   choosePart: 'Go to part',
   matches: {
     position: 'Match {{position}} of {{count}}',

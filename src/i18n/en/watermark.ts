@@ -30,7 +30,6 @@ export const watermark = {
   exportFailed: 'Couldn’t make the copy',
   exported: 'Added to Shared copies',
   loadFailed: 'Couldn’t open this record',
-  dismiss: 'Got it',
   discardMessage: 'The purpose and covers that you set here haven’t been used in a copy yet.',
   empty: {
     title: 'Nothing to mark',
