@@ -125,3 +125,9 @@ test('a different account asks before anything is uploaded', async () => {
   fireEvent.press(screen.getByText('Upload'));
   await waitFor(() => expect(server.getVersions(otherEmail)).toHaveLength(1));
 });
+
+test('an empty Library links to the sign-in', async () => {
+  await renderApp({ library: await openSyncLibrary(createFakeSyncServer()) });
+  fireEvent.press(await screen.findByText('New phone? Get your synced records'));
+  expect(await screen.findByText('Enter your email')).toBeOnTheScreen();
+});

@@ -140,3 +140,9 @@ test('Watermarked copy opens the watermark editor', async () => {
   fireEvent.press(await screen.findByLabelText('Watermarked copy'));
   await waitFor(() => expect(app.getPathname()).toBe('/watermark'));
 });
+
+test('the title opens the record', async () => {
+  const app = await openViewer([createTextFile('Monthly rent')]);
+  fireEvent.press(await screen.findByLabelText(/^Apartment lease, .* Open record$/));
+  await waitFor(() => expect(app.getPathname()).toMatch(/^\/record\//));
+});
