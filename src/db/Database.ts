@@ -14,12 +14,14 @@ export interface Database extends SqlExecutor {
 }
 
 // synchronous = FULL: a draft is deleted right after its record commits, so the commit must survive power loss.
+// cache_size, in KiB: the default 2 MB holds too little of a large search index.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -32000;
 `;
 
 /** Configures and migrates `connection`. On failure it closes the connection and leaves the data as it was. */
