@@ -12,5 +12,3 @@ export const chatFormSchema = z.object({
     .trim()
     .max(SEND_LIMITS.messageLength, t('assistant.composer.tooLong', { maxLength: SEND_LIMITS.messageLength })),
 });
-
-export type ChatFormValues = z.infer<typeof chatFormSchema>;
