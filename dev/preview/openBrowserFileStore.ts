@@ -60,5 +60,13 @@ export async function openBrowserFileStore(disk: { freeBytes: number }): Promise
     readBytes: async (uri, maxByteCount) => readBlobBytes((await readBlob(uri)).slice(0, maxByteCount)),
     readBase64: async (uri) => toBase64(await readBlobBytes(await readBlob(uri))),
     writeBytes: (uri, bytes) => writeBlob(uri, createBlob(bytes)),
+    openFile: async (uri) => ({
+      readBytes: async (offset, byteCount) => readBlobBytes((await readBlob(uri)).slice(offset, offset + byteCount)),
+      async writeBytes(offset, bytes) {
+        const blob = await readBlob(uri);
+        await writeBlob(uri, new Blob([blob.slice(0, offset), createBlob(bytes), blob.slice(offset + bytes.length)]));
+      },
+      async close() {},
+    }),
   };
 }

@@ -1,9 +1,8 @@
 import type initSqlite from '@sqlite.org/sqlite-wasm';
 
 import type { FileStore } from '@/device/FileStore';
-import type { SqliteConnection, SqlValue } from '@/device/SqliteConnection';
+import { DATABASE_FILENAME, type SqliteConnection, type SqlValue } from '@/device/SqliteConnection';
 
-import { DATABASE_FILENAME } from './storageLocation';
 import { importVendorModule } from './vendor';
 
 /** Runs the database in memory, and writes all of it to `files` after each commit. */

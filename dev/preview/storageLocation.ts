@@ -3,4 +3,3 @@ export const CACHE_NAME = 'sheaf';
 /** URL paths under /device/, which dev/public/file-worker.js serves. */
 export const LIBRARY_PATH = '/device/library';
 export const CACHE_PATH = '/device/cache';
-export const DATABASE_FILENAME = 'library.db';

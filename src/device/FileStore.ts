@@ -1,3 +1,11 @@
+export interface RandomAccessFile {
+  /** Returns fewer than `byteCount` bytes only at the end of the file. */
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+  /** Overwrites that range and leaves the rest of the file as it is. */
+  writeBytes(offset: number, bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
 /**
  * Files addressed by URI. Directory URIs have no trailing slash, and a name that comes from the user
  * enters a URI through `encodeURIComponent`. Writing, copying and moving require the target's directory to exist.
@@ -26,4 +34,6 @@ export interface FileStore {
   readBytes(uri: string, maxByteCount?: number): Promise<Uint8Array>;
   readBase64(uri: string): Promise<string>;
   writeBytes(uri: string, bytes: Uint8Array): Promise<void>;
+  /** The file must exist. */
+  openFile(uri: string): Promise<RandomAccessFile>;
 }

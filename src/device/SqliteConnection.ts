@@ -1,3 +1,6 @@
+/** In the library directory. */
+export const DATABASE_FILENAME = 'library.db';
+
 export type SqlValue = string | number | null;
 
 /** Runs statements with positional `?` parameters. */

@@ -95,7 +95,7 @@ function addLifecycle(context: ServiceContext, features: FeatureServices): Servi
     await drafts.recoverDrafts(launchTime).catch((error) => logError('Recovering drafts', error));
     await temporaryFiles.removeLeftovers().catch((error) => logError('Clearing the cache', error));
     await removeOrphanFiles(context).catch((error) => logError('Removing orphan files', error));
-    await database.truncateLog().catch((error) => logError('Truncating the write-ahead log', error));
+    await database.runCheckpoint().catch((error) => logError('Checkpointing the database', error));
     for (const service of backgroundServices) service.start();
   }
 
@@ -116,7 +116,7 @@ function addLifecycle(context: ServiceContext, features: FeatureServices): Servi
 
 /** Opens the library. When it rejects, nothing has been removed and it can be called again. */
 export async function openServices(adapters: ServiceAdapters): Promise<Services> {
-  const database = await openDatabase(await adapters.openSqlite());
+  const database = await openDatabase(await adapters.openSqlite(), adapters.files);
   try {
     const context = await createContext(adapters, database);
     await initializeNewLibrary(context);

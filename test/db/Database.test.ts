@@ -16,13 +16,13 @@ test('a library of a newer app is refused and keeps its version', async () => {
 });
 
 test('a migration that fails rolls back the ones before it', async () => {
-  const { openSqlite } = await createTestAdapters();
+  const { files, openSqlite } = await createTestAdapters();
   const connection = await openSqlite();
   registerCleanup(connection.close);
   // The sync migration creates a table of this name.
   await connection.executeScript('CREATE TABLE incoming_version (id)');
 
-  await expect(openDatabase(await openSqlite())).rejects.toMatchObject({
+  await expect(openDatabase(await openSqlite(), files)).rejects.toMatchObject({
     message: expect.stringContaining('already exists'),
   });
 

@@ -34,5 +34,10 @@ export function createMemoryFileStore(): FileStore {
     readBytes: async (uri, maxByteCount) => readFile(uri).slice(0, maxByteCount),
     readBase64: async (uri) => Buffer.from(readFile(uri)).toString('base64'),
     writeBytes: async (uri, bytes) => void contents.set(uri, bytes),
+    openFile: async (uri) => ({
+      readBytes: async (offset, byteCount) => readFile(uri).slice(offset, offset + byteCount),
+      writeBytes: async (offset, bytes) => readFile(uri).set(bytes, offset),
+      async close() {},
+    }),
   };
 }

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import type { Adapters } from '@/device/Adapters';
+import { DATABASE_FILENAME } from '@/device/SqliteConnection';
 
 import { createFakeBilling } from '../../dev/billing/createFakeBilling';
 import { createTesseractRecognizer } from '../../dev/standIns/createTesseractRecognizer';
@@ -25,8 +26,6 @@ import { createNodePdfReader } from './node/createNodePdfReader';
 import { createSharpDecoder } from './node/createSharpDecoder';
 import { createTesseractWorker } from './node/createTesseractWorker';
 import { openNodeSqlite } from './node/openNodeSqlite';
-
-const DATABASE_FILENAME = 'library.db';
 
 export interface NodeAdapterOptions {
   /** Holds `library/` and `cache/`, and outlives `dispose`. The default is a new temporary directory. */

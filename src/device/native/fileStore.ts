@@ -58,6 +58,21 @@ export const fileStore: FileStore = {
 
   readBase64: async (uri) => new File(uri).base64(),
   writeBytes: async (uri, bytes) => new File(uri).write(bytes),
+
+  async openFile(uri) {
+    const handle = new File(uri).open(FileMode.ReadWrite);
+    return {
+      async readBytes(offset, byteCount) {
+        handle.offset = offset;
+        return handle.readBytes(byteCount);
+      },
+      async writeBytes(offset, bytes) {
+        handle.offset = offset;
+        handle.writeBytes(bytes);
+      },
+      close: async () => handle.close(),
+    };
+  },
 };
 
 /** Creates the library directory and excludes it from iOS backups. Android's manifest excludes it there. */

@@ -1,9 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { SqliteConnection, SqlValue } from '../SqliteConnection';
+import { DATABASE_FILENAME, type SqliteConnection, type SqlValue } from '../SqliteConnection';
 import { fileStore, prepareLibraryDirectory } from './fileStore';
-
-const DATABASE_FILENAME = 'library.db';
 
 /** Opens the database inside the library directory, because the default directory is included in backups. */
 export async function openSqlite(): Promise<SqliteConnection> {

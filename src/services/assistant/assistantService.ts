@@ -87,7 +87,7 @@ export function createAssistantService(
   function removeDiscardedExchanges(): void {
     mutex
       .runExclusive(async () => {
-        if (await deleteDiscardedExchanges(database)) await database.truncateLog();
+        if (await deleteDiscardedExchanges(database)) await database.runCheckpoint();
       })
       .catch((error: unknown) => logError('Removing discarded exchanges', error));
   }
@@ -123,7 +123,7 @@ export function createAssistantService(
         // Drafts first: after a kill in between, none is left without the exchange that leads to it.
         for (const { id } of await selectAssistantDrafts(database)) await drafts.discardDraft(id);
         await deleteAllExchanges(database);
-        await database.truncateLog();
+        await database.runCheckpoint();
         events.emit('chatChanged');
       }),
 

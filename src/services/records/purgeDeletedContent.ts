@@ -1,4 +1,3 @@
-import { compactSmallDatabase } from '@/db/compactSmallDatabase';
 import { logError } from '@/utils/logError';
 
 import { getThumbnailPath } from '../files/libraryFiles';
@@ -9,7 +8,7 @@ import type { PartFile } from './types';
  * Removes what a committed change made obsolete: the files of `releasedParts`, cached copies of them and of
  * `recordIds`, and old rows in the database and its log. The caller holds `libraryLock`.
  * A failed step neither undoes the change nor stops the other steps, so it is only logged. The next launch removes
- * the remaining files and truncates the log.
+ * the remaining files and repeats the checkpoint.
  */
 export async function purgeDeletedContent(
   { adapters, database, libraryFiles, temporaryFiles }: ServiceContext,
@@ -23,6 +22,5 @@ export async function purgeDeletedContent(
   for (const ownerId of [...releasedParts.map((part) => part.id), ...recordIds]) {
     await temporaryFiles.removeOwnedBy(ownerId).catch(logFailure);
   }
-  if (recordIds.length > 0) await compactSmallDatabase(database).catch(logFailure);
-  await database.truncateLog().catch(logFailure);
+  await database.runCheckpoint().catch(logFailure);
 }

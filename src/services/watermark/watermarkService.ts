@@ -87,7 +87,7 @@ export function createWatermarkService(
   async function removeSharedCopy(id: string): Promise<void> {
     await deleteSharedCopy(database, id);
     events.emit('exportsChanged');
-    await database.truncateLog();
+    await database.runCheckpoint();
   }
 
   async function shareCopy(request: ExportRequest, controls: ExportControls): Promise<void> {

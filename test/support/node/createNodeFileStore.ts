@@ -59,5 +59,16 @@ export function createNodeFileStore(directory: string, disk: { freeBytes: number
       requireSpace(bytes.length);
       fs.writeFileSync(fileURLToPath(uri), bytes);
     },
+    async openFile(uri) {
+      const descriptor = fs.openSync(fileURLToPath(uri), 'r+');
+      return {
+        async readBytes(offset, byteCount) {
+          const bytes = new Uint8Array(byteCount);
+          return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, byteCount, offset));
+        },
+        writeBytes: async (offset, bytes) => void fs.writeSync(descriptor, bytes, 0, bytes.length, offset),
+        close: async () => fs.closeSync(descriptor),
+      };
+    },
   };
 }
