@@ -1,3 +1,5 @@
+export const TRIGRAM_LENGTH = 3;
+
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/device/SqliteConnection';
 import type { VocabularyWord } from '@/services/search/types';
 
 import { buildSql, type SqlFragment } from '../sqlFragment';
-import { getLetterMask, hashWord } from '../wordKeys';
+import { getLetterMask, hashWord, TRIGRAM_LENGTH } from '../wordKeys';
 import type { EntryKey } from './searchEntryRepository';
 
 export interface EntryWords extends EntryKey {
@@ -50,6 +50,27 @@ export async function insertPostings(sql: SqlExecutor, entries: EntryWords[]): P
   await sql.run(text, parameters);
 }
 
+/** FTS5 keeps the trigram that starts a page as that page's key, even after its last occurrence is deleted. */
+async function hasObsoletePageKey(sql: SqlExecutor, words: string[]): Promise<boolean> {
+  const trigrams = words.filter((word) => [...word].length === TRIGRAM_LENGTH);
+  const rows = await sql.getRows(
+    `WITH page_key AS MATERIALIZED (
+       SELECT CAST(substr(term, 2) AS TEXT) AS trigram FROM search_word_trigram_idx
+       WHERE trigram IN (SELECT value FROM json_each(?)))
+     SELECT 1 FROM page_key WHERE NOT EXISTS (SELECT 1 FROM search_word_trigram(format('"%w"', trigram)))`,
+    [JSON.stringify(trigrams)],
+  );
+  return rows.length > 0;
+}
+
+function rebuildTrigramIndex(sql: SqlExecutor): Promise<void> {
+  return sql.executeScript(
+    `INSERT INTO search_word_trigram (search_word_trigram) VALUES ('delete-all');
+     INSERT INTO search_word_trigram (rowid, padded_word)
+     SELECT letter_mask << 32 | id, '  ' || word || ' ' FROM search_word ORDER BY 1`,
+  );
+}
+
 /** Also deletes the words that are left without a posting. */
 export async function deletePostings(sql: SqlExecutor, entries: EntryWords[]): Promise<void> {
   const wordIds = await selectWordIds(
@@ -65,4 +86,5 @@ export async function deletePostings(sql: SqlExecutor, entries: EntryWords[]): P
        AND NOT EXISTS (SELECT 1 FROM search_posting WHERE word_id = search_word.id)`,
     [JSON.stringify([...wordIds.values()])],
   );
+  if (await hasObsoletePageKey(sql, [...wordIds.keys()])) await rebuildTrigramIndex(sql);
 }

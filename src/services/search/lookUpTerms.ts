@@ -1,4 +1,5 @@
 import { selectPostings } from '@/db/repositories/searchLookupRepository';
+import { TRIGRAM_LENGTH } from '@/db/wordKeys';
 import type { SqlExecutor } from '@/device/SqliteConnection';
 
 import { extractWords } from './extractWords';
@@ -7,7 +8,6 @@ import type { SearchScope, SearchTerm } from './types';
 
 /** A term beyond these limits is in so many records that reading the newest ones fills a page sooner. */
 const LOOKUP_LIMITS = { maxWordCount: 1500, maxPostingCount: 8000 };
-const TRIGRAM_LENGTH = 3;
 
 /** The sequences of the records that may match. Null when the index cannot narrow the search. */
 type Candidates = number[] | null;
