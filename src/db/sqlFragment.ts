@@ -29,3 +29,8 @@ export function joinSql(operator: 'AND' | 'OR' | '+', operands: SqlFragment[]): 
 export function buildSqlList(values: SqlValue[]): SqlFragment {
   return buildSql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
+
+/** The operand of `LIMIT` or `OFFSET`. With a bare parameter there, SQLite prepares the statement again on every run. */
+export function buildRowCount(rowCount: number): SqlFragment {
+  return buildSql`CAST(${rowCount} AS INTEGER)`;
+}

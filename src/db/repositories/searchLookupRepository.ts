@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/device/SqliteConnection';
 import type { Postings, VocabularyWord } from '@/services/search/types';
 
-import { buildSql, joinSql, type SqlFragment } from '../sqlFragment';
+import { buildRowCount, buildSql, joinSql, type SqlFragment } from '../sqlFragment';
 import { getLetterMask } from '../wordKeys';
 import { TITLE_ENTRY_NUMBER } from './searchEntryRepository';
 
@@ -32,7 +32,7 @@ export async function selectPostings(
       SELECT value AS id FROM json_each(${JSON.stringify(wordIds)})
       UNION ALL
       SELECT ${HIT_WORD_ID} FROM search_word_trigram(${createFragmentQuery(fragments.map((fragment) => [fragment]))}) AS hit
-      LIMIT ${maxWordCount}),
+      LIMIT ${buildRowCount(maxWordCount)}),
     posting AS NOT MATERIALIZED (
       SELECT record_sequence, entry_number FROM word CROSS JOIN search_posting ON word_id = word.id)
     SELECT (SELECT json_object(
@@ -40,7 +40,7 @@ export async function selectPostings(
         'titleSequences', json_group_array(record_sequence) FILTER (WHERE entry_number = ${TITLE_ENTRY_NUMBER}))
       FROM posting) AS postings
     WHERE (SELECT count(*) FROM word) < ${maxWordCount}
-      AND NOT EXISTS (SELECT 1 FROM posting LIMIT 1 OFFSET ${maxPostingCount})`;
+      AND NOT EXISTS (SELECT 1 FROM posting LIMIT 1 OFFSET ${buildRowCount(maxPostingCount)})`;
   const [row] = await sql.getRows<{ postings: string }>(text, parameters);
   return row ? JSON.parse(row.postings) : null;
 }

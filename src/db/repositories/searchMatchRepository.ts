@@ -3,7 +3,7 @@ import type { PageText, PartFile } from '@/services/records/types';
 import { NUMBER_SEPARATORS } from '@/services/search/foldText';
 import type { Postings, RecordPosition, SearchField, SearchScope, SearchTerm } from '@/services/search/types';
 
-import { buildSql, buildSqlList, joinSql, type SqlFragment } from '../sqlFragment';
+import { buildRowCount, buildSql, buildSqlList, joinSql, type SqlFragment } from '../sqlFragment';
 import { parsePageTextRow, type PageTextRow } from './pageTextRepository';
 import { NOTE_ENTRY_NUMBER, TITLE_ENTRY_NUMBER } from './searchEntryRepository';
 
@@ -98,7 +98,7 @@ export function selectMatchingRecords(sql: SqlExecutor, criteria: RecordCriteria
     FROM (SELECT sequence, created_at, title FROM search_record WHERE ${buildCandidateCondition(candidates)} AND ${isAfter}
       ORDER BY created_at DESC, sequence DESC LIMIT -1) AS found
     WHERE iif(${buildScopeCondition(scope, terms)}, sequence NOT IN ${buildSqlList(excludedSequences)}, FALSE)
-    ORDER BY created_at DESC, sequence DESC LIMIT ${limit}`;
+    ORDER BY created_at DESC, sequence DESC LIMIT ${buildRowCount(limit)}`;
   return sql.getRows(text, parameters);
 }
 

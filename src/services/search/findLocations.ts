@@ -37,8 +37,9 @@ function createLevels(sql: SqlExecutor, query: ParsedQuery): ((previousTerms: Se
     terms: await Promise.all(previousTerms.map((term) => addSpellings(sql, term))),
     isCloseMatch: true,
   });
+  const wordTerms = query.terms.filter((term) => !term.joinsNumbers);
   return [
-    async () => ({ terms: [...query.typedNumberTerms, ...query.terms], isCloseMatch: false }),
+    async () => ({ terms: [...query.typedNumberTerms, ...wordTerms], isCloseMatch: false }),
     async () => ({ terms: query.terms, isCloseMatch: false }),
     createCloseLevel(addNearSpellings),
     createCloseLevel(addFarSpellings),
