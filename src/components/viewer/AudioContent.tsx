@@ -58,7 +58,8 @@ export function AudioContent({ part, isSuspended, onError }: AudioContentProps):
           maximumValue={durationSeconds || 1}
           tapToSeek
           onSlidingStart={setDraggedSeconds}
-          onValueChange={(seconds) => draggedSeconds !== null && setDraggedSeconds(seconds)}
+          // A screen reader changes the value without a drag.
+          onValueChange={draggedSeconds === null ? seekTo : setDraggedSeconds}
           onSlidingComplete={(seconds) => {
             seekTo(seconds);
             setDraggedSeconds(null);

@@ -70,6 +70,12 @@ describe('audio', () => {
     expect(screen.getByText('0:00')).toBeOnTheScreen();
   });
 
+  test('seeks when a screen reader adjusts the position', async () => {
+    await openViewer([recording]);
+    fireEvent(await screen.findByLabelText('Playback position'), 'valueChange', 30);
+    expect(await screen.findByText('0:30')).toBeOnTheScreen();
+  });
+
   test('pauses when another screen covers it', async () => {
     const { fakes } = await openViewer([recording]);
     fireEvent.press(await screen.findByLabelText('Play'));
