@@ -16,7 +16,7 @@ export interface RecordInput {
   archived?: boolean;
 }
 
-const REMINDER_DEFAULTS = {
+export const REMINDER_DEFAULTS = {
   type: 'expiry',
   offsetDays: 7,
   repeat: 'none',

@@ -3,20 +3,11 @@ import dayjs from 'dayjs';
 import type { ReminderFormValues } from '@/forms/reminderForm';
 import type { Reminder } from '@/services/reminders/types';
 
-import type { RecordInput } from '../../dev/samples/saveRecord';
+import { REMINDER_DEFAULTS, type RecordInput } from '../../dev/samples/saveRecord';
 import { openTestLibrary, type TestLibrary, type TestLibraryOptions } from './openTestLibrary';
 
 export function createReminder(values: Partial<Reminder> & Pick<Reminder, 'dueDate'>): Reminder {
-  return {
-    id: 'reminder',
-    type: 'expiry',
-    offsetDays: 7,
-    repeat: 'none',
-    label: null,
-    done: false,
-    completedThrough: null,
-    ...values,
-  };
+  return { id: 'reminder', ...REMINDER_DEFAULTS, ...values };
 }
 
 export function createFormValues(values: Partial<ReminderFormValues> & { dueDate: string }): ReminderFormValues {
