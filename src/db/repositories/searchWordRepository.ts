@@ -63,11 +63,12 @@ async function hasObsoletePageKey(sql: SqlExecutor, words: string[]): Promise<bo
   return rows.length > 0;
 }
 
-function rebuildTrigramIndex(sql: SqlExecutor): Promise<void> {
+/** Merges the index into new pages. The temporary row adds a segment, because FTS5 does not merge a single one. */
+function rewriteTrigramIndex(sql: SqlExecutor): Promise<void> {
   return sql.executeScript(
-    `INSERT INTO search_word_trigram (search_word_trigram) VALUES ('delete-all');
-     INSERT INTO search_word_trigram (rowid, padded_word)
-     SELECT letter_mask << 32 | id, '  ' || word || ' ' FROM search_word ORDER BY 1`,
+    `INSERT INTO search_word_trigram (rowid, padded_word) VALUES (0, '   ');
+     INSERT INTO search_word_trigram (search_word_trigram) VALUES ('optimize');
+     INSERT INTO search_word_trigram (search_word_trigram, rowid, padded_word) VALUES ('delete', 0, '   ')`,
   );
 }
 
@@ -86,5 +87,5 @@ export async function deletePostings(sql: SqlExecutor, entries: EntryWords[]): P
        AND NOT EXISTS (SELECT 1 FROM search_posting WHERE word_id = search_word.id)`,
     [JSON.stringify([...wordIds.values()])],
   );
-  if (await hasObsoletePageKey(sql, [...wordIds.keys()])) await rebuildTrigramIndex(sql);
+  if (await hasObsoletePageKey(sql, [...wordIds.keys()])) await rewriteTrigramIndex(sql);
 }

@@ -91,6 +91,10 @@ describe('a three-letter word that starts a page of the trigram index', () => {
   async function openLibraryAfterDeletion() {
     const library = await openSearchLibrary([createPagedRecord('Kept', KEPT_WORDS.join(' '))]);
     const { id } = await library.addRecord(createPagedRecord('Deleted', DELETED_WORDS.join(' ')));
+    // A single segment, which FTS5 has no reason to merge.
+    await library.services.context.database.run(
+      "INSERT INTO search_word_trigram (search_word_trigram) VALUES ('optimize')",
+    );
     await library.services.records.deleteRecord(id);
     return library;
   }
