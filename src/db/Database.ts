@@ -74,22 +74,22 @@ function serializeConnection(connection: SqliteConnection, scrubber: PageScrubbe
     await connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 
-  async function limitLogSize(): Promise<void> {
-    if ((await scrubber.getLogSize()) > MAX_LOG_SIZE) await runCheckpoint();
+  async function limitLogSize(maxLogSize: number): Promise<void> {
+    if ((await scrubber.getLogSize()) > maxLogSize) await runCheckpoint();
   }
 
   function runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
     return mutex.runExclusive(async () => {
       const result = await write();
       // The write has committed, so a failed checkpoint must not reject it.
-      await limitLogSize().catch(logCheckpointFailure);
+      await limitLogSize(MAX_LOG_SIZE).catch(logCheckpointFailure);
       return result;
     });
   }
 
   async function close(): Promise<void> {
-    // Closing makes SQLite run a checkpoint of its own.
-    await runCheckpoint().catch(logCheckpointFailure);
+    // Closing would make SQLite checkpoint the log without a scrub.
+    await limitLogSize(0).catch(logCheckpointFailure);
     await connection.close();
     await scrubber.close();
   }
