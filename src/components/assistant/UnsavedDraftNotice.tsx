@@ -1,8 +1,7 @@
-import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/common';
+import { DraftNotice } from '@/components/common';
 import { t } from '@/i18n';
 import type { Draft } from '@/services/drafts/types';
 import { spacing } from '@/theme';
@@ -15,12 +14,9 @@ export function UnsavedDraftNotice({ drafts }: { drafts: Draft[] }): ReactElemen
   if (!draft) return null;
   return (
     <View style={styles.container}>
-      <Notice
-        tone="info"
-        icon={FilePenLine}
+      <DraftNotice
         title={t('assistant.unsaved', { count: drafts.length })}
         message={draft.title.trim() || draft.parts[0]?.filename}
-        messageLineCount={1}
         onPress={() => openDraft(draft.id)}
       />
     </View>

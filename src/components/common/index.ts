@@ -6,6 +6,7 @@ export { Card, CardGroup } from './Card';
 export { ChoiceRow, RadioIndicator } from './ChoiceRow';
 export { ColorSwatch } from './ColorSwatch';
 export { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
+export { DraftNotice } from './DraftNotice';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { ChipRow, FilterChip } from './FilterChip';

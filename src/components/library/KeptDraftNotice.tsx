@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/common';
+import { DraftNotice } from '@/components/common';
 import { useKeptDrafts } from '@/hooks/library/useKeptDrafts';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
@@ -14,12 +13,9 @@ export function KeptDraftNotice(): ReactElement | null {
   if (!draft) return null;
   return (
     <View style={styles.container}>
-      <Notice
-        tone="info"
-        icon={FilePenLine}
+      <DraftNotice
         title={t(draft.origin === 'edit' ? 'library.keptDraft.edit' : 'library.keptDraft.new')}
         message={draft.title.trim() || t('library.keptDraft.untitled')}
-        messageLineCount={1}
         onPress={() => router.navigate({ pathname: '/editor', params: { draftId: draft.id } })}
       />
     </View>
