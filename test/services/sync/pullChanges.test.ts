@@ -144,6 +144,7 @@ test('a deleted copy is not created again by the same conflict', async () => {
   pushVersion(account, winner);
   await syncInOrder(second);
   expect(await listTitles(second)).toEqual([]);
+  expect(server.getVersions(EMAIL).map((version) => version.content)).toEqual([null, null]);
 });
 
 test('a missing original is downloaded again after a relaunch', async () => {
