@@ -29,7 +29,7 @@ interface LocationPage extends Omit<SearchPage, 'hits'> {
 }
 
 /**
- * Each level matches every record that the one before it matches, and a record is listed at the first that it matches.
+ * The levels go from strict to loose, and a record is listed at the first that it matches.
  * Close spellings are looked up only when their level is reached.
  */
 function createLevels(sql: SqlExecutor, query: ParsedQuery): ((previousTerms: SearchTerm[]) => Promise<Level>)[] {

@@ -85,7 +85,9 @@ export function createSearchService(
     },
 
     async findMatchesInPart(partId, query) {
-      const terms = await Promise.all(parseQuery(query).terms.map((term) => widenIfAbsent(partId, term)));
+      const parsedQuery = parseQuery(query);
+      const widenedTerms = await Promise.all(parsedQuery.terms.map((term) => widenIfAbsent(partId, term)));
+      const terms = [...parsedQuery.typedNumberTerms, ...widenedTerms];
       if (terms.length === 0) return [];
       const findMatches = createMatchFinder(terms);
       const pages = await selectMatchingPages(database, partId, terms);

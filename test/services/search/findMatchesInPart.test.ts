@@ -21,6 +21,11 @@ test('every page with a query word is listed in order, with its ranges and an ex
   ]);
 });
 
+test('a short word that starts with a digit matches after a number', async () => {
+  const pages = await findMatches(['Block 12 1a'], '1a');
+  expect(pages.map((page) => getHighlights(page.excerpt))).toEqual([['1a']]);
+});
+
 test('a word that the part lacks matches closely', async () => {
   const pages = await findMatches(['Rent', 'Deposlt paid'], 'deposit');
   expect(pages.map((page) => getHighlights(page.excerpt))).toEqual([['Deposlt']]);

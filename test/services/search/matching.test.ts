@@ -30,6 +30,7 @@ describe('exact matches', () => {
     ['a reference with slashes', 'INV/2023/03/0008', 'Invoice INV/2023/03/0008 due', 'INV/2023/03/0008'],
     ['a number without its separators', '72045518', 'Policy 7204 5518.', '7204 5518'],
     ['a number with other separators', '03-7731-8169', 'TEL (03) 7731 8169', '03) 7731 8169'],
+    ['a short word that follows a number', '1a', 'Block 12 1a', '1a'],
     ['a number typed in groups', '12 345 67', 'No. 1234567', '1234567'],
     ['full-width digits', '2024', '２０２４年', '２０２４'],
     ['a digit followed by a letter', '4b', 'Flat 4B', '4B'],
