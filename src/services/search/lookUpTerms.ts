@@ -18,8 +18,11 @@ interface LookupResult {
   candidates: Record<SearchScope, Candidates>;
 }
 
-/** Returns the longest fragment of a padded vocabulary word that must exist wherever `pattern` matches. */
-function getLookupFragment(pattern: string, joinsNumbers: boolean): string | null {
+/**
+ * Returns fragments of padded vocabulary words, one of which exists wherever `pattern` matches.
+ * Returns none when the pattern is too short for the trigram index.
+ */
+function getLookupFragments(pattern: string, joinsNumbers: boolean): string[] {
   // As typed, a number can start after a separator, which is the middle of its vocabulary word.
   const text = joinsNumbers ? pattern : joinNumbers(pattern).replace(/^ (?=\d)/, '');
   const fragments = extractWords(text).map((word) => {
@@ -28,7 +31,9 @@ function getLookupFragment(pattern: string, joinsNumbers: boolean): string | nul
     return [...fragment].length < TRIGRAM_LENGTH ? prefix + fragment : fragment;
   });
   const [longest = ''] = fragments.sort((first, second) => second.length - first.length);
-  return [...longest].length >= TRIGRAM_LENGTH ? longest : null;
+  if ([...longest].length >= TRIGRAM_LENGTH) return [longest];
+  // `4b` starts its vocabulary word, or follows the number before it there.
+  return /^\d\p{L}$/u.test(longest) ? [...' 0123456789'].map((character) => character + longest) : [];
 }
 
 function intersect(sequences: number[], candidates: Candidates): number[] {
@@ -37,9 +42,10 @@ function intersect(sequences: number[], candidates: Candidates): number[] {
 }
 
 /** A phrase, or a number as typed, needs more than one of its words to occur. */
-function isDecidedByFragments({ patterns, joinsNumbers }: SearchTerm, fragments: string[]): boolean {
+function isDecidedByFragments({ patterns, joinsNumbers }: SearchTerm, fragmentsByPattern: string[][]): boolean {
   return patterns.every(
-    (pattern, index) => pattern.trim() === fragments[index]?.trim() && (joinsNumbers || !/\d/.test(pattern)),
+    (pattern, index) =>
+      pattern.trim() === fragmentsByPattern[index]?.[0]?.trim() && (joinsNumbers || !/\d/.test(pattern)),
   );
 }
 
@@ -49,12 +55,12 @@ export async function lookUpTerms(sql: SqlExecutor, queryTerms: SearchTerm[]): P
   // Longer words are rarer.
   const terms = [...queryTerms].sort((first, second) => second.patterns[0]!.length - first.patterns[0]!.length);
   for (const [index, term] of terms.entries()) {
-    const fragments = term.patterns.map((pattern) => getLookupFragment(pattern, term.joinsNumbers));
-    if (!fragments.every((fragment) => fragment !== null)) continue;
+    const fragmentsByPattern = term.patterns.map((pattern) => getLookupFragments(pattern, term.joinsNumbers));
+    if (fragmentsByPattern.some((fragments) => fragments.length === 0)) continue;
     const wordIds = term.closeWords.map((word) => word.id);
-    const postings = await selectPostings(sql, { fragments, wordIds }, LOOKUP_LIMITS);
+    const postings = await selectPostings(sql, { fragments: fragmentsByPattern.flat(), wordIds }, LOOKUP_LIMITS);
     if (!postings) continue;
-    if (isDecidedByFragments(term, fragments)) terms[index] = { ...term, postings };
+    if (isDecidedByFragments(term, fragmentsByPattern)) terms[index] = { ...term, postings };
     candidates.title = intersect(postings.titleSequences, candidates.title);
     candidates.content = intersect(postings.sequences, candidates.content);
     if (candidates.content.length === 0) break;
